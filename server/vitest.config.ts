@@ -1,0 +1,11 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: ['test/**/*.test.ts'],
+    globalSetup: 'test/support/globalSetup.ts',
+    // Tests create databases and start processes, which can take long on a loaded machine.
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+  },
+});
