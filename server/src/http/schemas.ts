@@ -1,0 +1,38 @@
+import { z } from 'zod';
+
+/** Text that PostgreSQL can store: it rejects NUL, and UTF-8 cannot encode a lone surrogate. */
+export const textSchema = z
+  .string()
+  .refine(
+    value => value.isWellFormed() && !value.includes('\0'),
+    'Invalid text: contains NUL or a lone surrogate',
+  );
+
+export const dateSchema = z.iso
+  .date()
+  .refine(value => !value.startsWith('0000'), 'Invalid date: the first year is 0001');
+
+export const errorCodeSchema = z
+  .enum([
+    'invalid_request',
+    'invalid_credentials',
+    'invalid_token',
+    'account_disabled',
+    'not_found',
+    'method_not_allowed',
+    'rate_limited',
+    'internal_error',
+    'service_unavailable',
+  ])
+  .meta({ id: 'ErrorCode' });
+
+export const errorResponseSchema = z
+  .object({
+    code: errorCodeSchema,
+    message: z.string().describe('For developers and logs. Show users a message chosen by code.'),
+    requestId: z.string(),
+  })
+  .meta({ id: 'ErrorResponse' });
+
+export type ErrorCode = z.infer<typeof errorCodeSchema>;
+export type ErrorResponse = z.infer<typeof errorResponseSchema>;
