@@ -1,0 +1,86 @@
+import { formatISO } from 'date-fns/formatISO';
+import { isValid } from 'date-fns/isValid';
+import { parse } from 'date-fns/parse';
+import { z } from 'zod';
+
+export const DATE_ORDERS = ['day-first', 'month-first'] as const;
+export type DateOrder = (typeof DATE_ORDERS)[number];
+
+const TIME_SUFFIX_PATTERN =
+  /(?:T|,? (?:at )?)(\d{1,2}:\d\d(?::\d\d(?:\.\d+)?)?(?: ?[AP]M)?(?: ?(?:Z|UTC|GMT|[+-]\d\d(?::?\d\d)?))?)$/i;
+
+/** The date-fns patterns that do not depend on the date order, keyed by `getShape`. */
+const UNAMBIGUOUS_PATTERNS = {
+  'year number number': 'yyyy M d',
+  'year month number': 'yyyy MMMM d',
+  'number month year': 'd MMMM yyyy',
+  'number month number': 'd MMMM yy',
+  'month number year': 'MMMM d yyyy',
+  'month number number': 'MMMM d yy',
+};
+
+const PATTERNS: Record<DateOrder, Record<string, string>> = {
+  'day-first': {
+    ...UNAMBIGUOUS_PATTERNS,
+    'number number year': 'd M yyyy',
+    'number number number': 'd M yy',
+  },
+  'month-first': {
+    ...UNAMBIGUOUS_PATTERNS,
+    'number number year': 'M d yyyy',
+    'number number number': 'M d yy',
+  },
+};
+
+/**
+ * Returns the date as YYYY-MM-DD, or undefined when `text` is not a date in that order. A time of
+ * day is dropped, and a two-digit year is the one within 50 years of today.
+ */
+export function parseDate(text: string, order: DateOrder): string | undefined {
+  if (z.regexes.date.test(text)) {
+    return text.startsWith('0000') ? undefined : text;
+  }
+
+  const parts = splitDate(text);
+  const pattern = PATTERNS[order][getShape(parts)];
+  if (pattern === undefined) {
+    return undefined;
+  }
+
+  const date = parse(parts.join(' '), pattern, new Date());
+  return isValid(date) ? formatISO(date, { representation: 'date' }) : undefined;
+}
+
+/** Returns an ISO 8601 instant. A time with no offset is in this process's time zone. */
+export function parseTimestamp(text: string, order: DateOrder): string | undefined {
+  const date = parseDate(text, order);
+  if (date === undefined) {
+    return undefined;
+  }
+
+  const time = TIME_SUFFIX_PATTERN.exec(text)?.[1] ?? '00:00';
+  const timestamp = new Date(`${date} ${time.replace(/(?=[AP]M)/i, ' ')}`);
+  return isValid(timestamp) ? timestamp.toISOString() : undefined;
+}
+
+/** Returns the day, month and year in their written order. */
+function splitDate(text: string): string[] {
+  return text
+    .replace(TIME_SUFFIX_PATTERN, '')
+    .replace(/^(mon|tue|wed|thu|fri|sat|sun)[a-z]*/i, '')
+    .replace(/(?<=\d)(st|nd|rd|th)\b/i, '')
+    .replace(/\bsept\b/i, 'Sep')
+    .split(/[\s,./-]+/)
+    .filter(part => part !== '');
+}
+
+function getShape(parts: string[]): string {
+  return parts.map(getPartKind).join(' ');
+}
+
+function getPartKind(part: string): 'year' | 'number' | 'month' {
+  if (/^\d{4}$/.test(part)) {
+    return 'year';
+  }
+  return /^\d+$/.test(part) ? 'number' : 'month';
+}

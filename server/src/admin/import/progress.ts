@@ -1,0 +1,1 @@
+export type ProgressLogger = (message: string) => void;
