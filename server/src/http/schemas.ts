@@ -1,12 +1,13 @@
 import { z } from 'zod';
 
-/** Text that PostgreSQL can store: it rejects NUL, and UTF-8 cannot encode a lone surrogate. */
+/** PostgreSQL rejects NUL, and UTF-8 cannot encode a lone surrogate. */
+export function isStorableText(value: string): boolean {
+  return value.isWellFormed() && !value.includes('\0');
+}
+
 export const textSchema = z
   .string()
-  .refine(
-    value => value.isWellFormed() && !value.includes('\0'),
-    'Invalid text: contains NUL or a lone surrogate',
-  );
+  .refine(isStorableText, 'Invalid text: contains NUL or a lone surrogate');
 
 export const dateSchema = z.iso
   .date()
