@@ -1,0 +1,4 @@
+/** A fault in the machine's setup. The message says what to do, so it needs no stack trace. */
+export class SetupError extends Error {
+  override readonly name = 'SetupError';
+}

@@ -1,0 +1,33 @@
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+
+body {
+  -webkit-font-smoothing: antialiased;
+  text-rendering: geometricPrecision;
+}
+
+#root {
+  display: flex;
+  flex-direction: column;
+}
+
+/* A phone's scroll indicators take no width. */
+* {
+  scrollbar-width: none;
+}
+
+/* The app draws its own focus border around a text field. */
+input:not([type='checkbox']),
+textarea {
+  outline: none;
+}
+
+/* A page cannot set env(safe-area-inset-*), so the frame overrides the padding that reads it. */
+.framed [style*='safe-area-inset'] {
+  padding: 47px 0 34px !important;
+}

@@ -1,0 +1,38 @@
+import './controls.css';
+
+import type { ChangeEvent, ReactElement } from 'react';
+
+import { sampleLabels } from '../../sampleData/sampleLabels';
+import { createLabelImageUrl } from './labelImage';
+import { simulator } from './simulator';
+
+function handleFileChange({ target }: ChangeEvent<HTMLInputElement>): void {
+  const file = target.files?.[0];
+  if (file) {
+    simulator.setState({ cameraImageUrl: URL.createObjectURL(file) });
+  }
+
+  // Without this, choosing the same file again fires no event.
+  target.value = '';
+}
+
+export function CameraImagePicker(): ReactElement {
+  return (
+    <div className="chips" role="group" aria-label="Sample labels">
+      {sampleLabels.map(label => (
+        <button
+          key={label.title}
+          className="chip"
+          title={label.value}
+          onClick={() => simulator.setState({ cameraImageUrl: createLabelImageUrl(label) })}
+        >
+          {label.title}
+        </button>
+      ))}
+      <label className="chip">
+        Choose an image…
+        <input type="file" accept="image/png, image/jpeg, image/webp" onChange={handleFileChange} />
+      </label>
+    </div>
+  );
+}

@@ -1,0 +1,52 @@
+import { useSyncExternalStore } from 'react';
+
+/** The conditions that a phone's owner and surroundings control. */
+interface SimulatorState {
+  isOffline: boolean;
+  cameraPermission: PermissionState;
+  /** An image that the camera sees in place of the webcam's picture, until it has been scanned. */
+  cameraImageUrl: string | null;
+}
+
+interface Simulator {
+  getState: () => SimulatorState;
+  setState: (changes: Partial<SimulatorState>) => void;
+  subscribe: (listener: () => void) => () => void;
+}
+
+declare global {
+  interface Window {
+    simulator?: Simulator;
+  }
+}
+
+function createSimulator(): Simulator {
+  const listeners = new Set<() => void>();
+  let state: SimulatorState = {
+    isOffline: false,
+    cameraPermission: 'prompt',
+    cameraImageUrl: null,
+  };
+
+  return {
+    getState: () => state,
+    setState: changes => {
+      state = { ...state, ...changes };
+      listeners.forEach(listener => listener());
+    },
+    subscribe: listener => {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
+
+// The control panel and the app in its iframe share the outer window's instance.
+const outerWindow = window.frameElement ? window.parent : window;
+outerWindow.simulator ??= createSimulator();
+
+export const { simulator } = outerWindow;
+
+export function useSimulatorState(): SimulatorState {
+  return useSyncExternalStore(simulator.subscribe, simulator.getState);
+}

@@ -1,0 +1,73 @@
+import './camera.css';
+
+import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
+import { createPortal } from 'react-dom';
+
+import type { CameraViewProps } from '../../../../src/services/device/Camera';
+import { CameraImagePicker } from '../../simulator/CameraImagePicker';
+import { simulator, useSimulatorState } from '../../simulator/simulator';
+import { decodeFrame } from './decodeFrame';
+import { useWebcam } from './webcam';
+
+const FRAME_INTERVAL_MS = 200;
+
+/** Long enough to see the image in the viewfinder before the app reacts to it. */
+const IMAGE_DISPLAY_MS = 700;
+
+export function CameraView({
+  isActive,
+  isTorchOn,
+  onDecode,
+  onReady,
+}: CameraViewProps): ReactElement {
+  const videoRef = useRef<HTMLVideoElement>(null);
+  const imageRef = useRef<HTMLImageElement>(null);
+  const webcamStatus = useWebcam(videoRef);
+  const { cameraImageUrl } = useSimulatorState();
+
+  const reportReady = useEffectEvent(() => onReady({ hasTorch: true }));
+  useEffect(() => reportReady(), []);
+
+  const scanFrame = useEffectEvent(async (source: HTMLImageElement | HTMLVideoElement | null) => {
+    const value = source && (await decodeFrame(source));
+    if (value) {
+      onDecode(value);
+    }
+  });
+
+  useEffect(() => {
+    if (!isActive) {
+      return;
+    }
+
+    if (cameraImageUrl) {
+      const timer = setTimeout(() => {
+        void scanFrame(imageRef.current).finally(() =>
+          simulator.setState({ cameraImageUrl: null }),
+        );
+      }, IMAGE_DISPLAY_MS);
+      return () => clearTimeout(timer);
+    }
+
+    const timer = setInterval(() => void scanFrame(videoRef.current), FRAME_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [isActive, cameraImageUrl]);
+
+  const needsImage = isActive && webcamStatus === 'unavailable' && !cameraImageUrl;
+
+  return (
+    <div className="camera" data-torch={isTorchOn}>
+      <video ref={videoRef} aria-hidden autoPlay muted playsInline />
+      {cameraImageUrl && <img ref={imageRef} src={cameraImageUrl} alt="In front of the camera" />}
+      {needsImage &&
+        // The portal puts the picker above the overlay that the app draws on the camera.
+        createPortal(
+          <aside className="controls camera-picker">
+            <p>No webcam. Try a sample label:</p>
+            <CameraImagePicker />
+          </aside>,
+          document.body,
+        )}
+    </div>
+  );
+}

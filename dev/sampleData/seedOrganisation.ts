@@ -1,0 +1,59 @@
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { stringify } from 'csv-stringify/sync';
+
+import { runAdminCommand } from '../environment/serverCommands';
+import { SAMPLE_PASSWORD } from './accounts';
+import type { Account, AssetRow, Organisation } from './types';
+
+function formatOptions(options: Record<string, string | undefined>): string[] {
+  return Object.entries(options).flatMap(([name, value]) => (value ? [`--${name}`, value] : []));
+}
+
+export async function createAccount(
+  databaseUrl: string,
+  slug: string,
+  account: Account,
+): Promise<void> {
+  const { email, name, department, isDisabled } = account;
+  const options = formatOptions({ org: slug, email, name, department });
+
+  await runAdminCommand(
+    databaseUrl,
+    ['user', 'create', ...options, '--password-stdin'],
+    SAMPLE_PASSWORD,
+  );
+  if (isDisabled) {
+    await runAdminCommand(databaseUrl, ['user', 'disable', '--email', email]);
+  }
+}
+
+async function importAssets(databaseUrl: string, slug: string, assets: AssetRow[]): Promise<void> {
+  const columns = [...new Set(assets.flatMap(asset => Object.keys(asset)))];
+  const directory = await mkdtemp(path.join(tmpdir(), 'tagbeam-seed-'));
+  const filePath = path.join(directory, 'assets.csv');
+
+  try {
+    await writeFile(filePath, stringify(assets, { columns, header: true }));
+    await runAdminCommand(databaseUrl, ['asset', 'import', filePath, '--org', slug]);
+  } finally {
+    await rm(directory, { recursive: true });
+  }
+}
+
+/** Creates an organisation with its accounts and assets through the admin CLI. */
+export async function seedOrganisation(
+  databaseUrl: string,
+  organisation: Organisation,
+): Promise<void> {
+  const { slug, name, labelFooter, accounts, assets } = organisation;
+  const options = formatOptions({ slug, name, 'label-footer': labelFooter });
+
+  await runAdminCommand(databaseUrl, ['org', 'create', ...options]);
+  await Promise.all(accounts.map(account => createAccount(databaseUrl, slug, account)));
+  if (assets.length > 0) {
+    await importAssets(databaseUrl, slug, assets);
+  }
+}
