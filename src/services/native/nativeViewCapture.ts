@@ -1,0 +1,15 @@
+import { captureRef } from 'react-native-view-shot';
+
+import type { ViewCapture } from '../device/ViewCapture';
+
+export const nativeViewCapture: ViewCapture = {
+  captureView: (view, { format, widthPx, heightPx }) =>
+    captureRef(view, {
+      format,
+      width: widthPx,
+      height: heightPx,
+      // The default unit is points on iOS and pixels on Android.
+      sizeUnit: 'px',
+      result: 'base64',
+    }),
+};
