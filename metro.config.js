@@ -1,11 +1,30 @@
+const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+/** No bundle needs these, and crawling them slows Metro's start and uses up file watchers. */
+const IGNORED_DIRECTORIES = [
+  'android',
+  'build',
+  'coverage',
+  'ios',
+  'screenshots',
+  'server',
+  'test-results',
+  'vendor',
+];
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+function createDirectoryPattern(directoryName) {
+  const directoryPath = path.join(__dirname, directoryName, path.sep);
+  return new RegExp(`^${directoryPath.replace(/\W/g, '\\$&')}`);
+}
+
+const defaultConfig = getDefaultConfig(__dirname);
+
+module.exports = mergeConfig(defaultConfig, {
+  resolver: {
+    blockList: [
+      defaultConfig.resolver.blockList,
+      ...IGNORED_DIRECTORIES.map(createDirectoryPattern),
+    ],
+  },
+});
