@@ -21,8 +21,10 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   AssetList: { filter: AssetListFilter };
   AssetDetail: { assetId: string };
-  LabelPreview: { assets: Asset[] };
-  TemplateEditor: { templateId: string } | undefined;
+  /** Without `templateId`, the default template is selected. */
+  LabelPreview: { assets: Asset[]; templateId?: string };
+  /** Creates a template unless given `templateId`. With `previewAssets`, saving previews them. */
+  TemplateEditor: { templateId?: string; previewAssets?: Asset[] } | undefined;
 };
 
 export type RootStackScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../components/ui/Button';
+import { ScreenFooter } from '../../components/ui/ScreenFooter';
+import { ThemedText } from '../../components/ui/ThemedText';
+import type { PrintJob } from '../../domain/paper/printJob';
+import { formatCount } from '../../utils/formatNumber';
+import { ExportProgress } from './ExportProgress';
+import { useLabelCapture } from './useLabelCapture';
+import { useLabelExport } from './useLabelExport';
+
+interface Props {
+  job: PrintJob;
+}
+
+function describeJob({ labelCount, pageLayout, paper }: PrintJob): string | null {
+  if (!pageLayout) {
+    return `Too large to print on ${paper.name}`;
+  }
+  if (labelCount <= 1) {
+    return null;
+  }
+  return `${formatCount(labelCount, 'label')} on ${formatCount(pageLayout.pageCount, 'page')}`;
+}
+
+/** Owns the export's state, so that a progress update does not re-render the whole screen. */
+export function ExportFooter({ job }: Props): ReactElement {
+  const { captureSurface, captureLabel } = useLabelCapture();
+  const { progress, startExport, cancelExport } = useLabelExport(job, captureLabel);
+
+  const summary = describeJob(job);
+  const canPrint = job.labelCount > 0 && job.pageLayout !== null;
+  const canShare = canPrint || job.labelCount === 1;
+
+  return (
+    <>
+      {captureSurface}
+      <ScreenFooter>
+        {summary !== null && (
+          <ThemedText variant="caption" color="textSecondary" style={styles.summary}>
+            {summary}
+          </ThemedText>
+        )}
+
+        {progress && progress.totalCount > 1 ? (
+          <ExportProgress {...progress} onCancel={cancelExport} />
+        ) : (
+          <View style={styles.buttons}>
+            <Button
+              variant="secondary"
+              icon="share-variant-outline"
+              label="Share"
+              isBusy={progress?.target === 'share'}
+              isDisabled={!canShare}
+              onPress={() => startExport('share')}
+              style={styles.button}
+            />
+            <Button
+              icon="printer-outline"
+              label="Print"
+              isBusy={progress?.target === 'print'}
+              isDisabled={!canPrint}
+              onPress={() => startExport('print')}
+              style={styles.button}
+            />
+          </View>
+        )}
+      </ScreenFooter>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { marginVertical: -3, textAlign: 'center' },
+  buttons: { flexDirection: 'row', gap: 10 },
+  button: { flex: 1 },
+});
