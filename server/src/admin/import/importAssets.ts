@@ -1,7 +1,7 @@
 import type pg from 'pg';
 import { CommandError } from '../cli/CommandError.js';
 import { getOrgId } from '../organisations/repository.js';
-import { detectFormats } from './columns/detectFormats.js';
+import { createCellParser } from './cells/createCellParser.js';
 import { mapColumns } from './columns/mapColumns.js';
 import { applyPlan } from './database/applyPlan.js';
 import { createPlan } from './database/createPlan.js';
@@ -24,8 +24,10 @@ export async function importAssets(
   const orgId = await getOrgId(client, options.org);
 
   const table = await openTable(filePath, options);
-  const mappedColumns = mapColumns(table, options.map ?? []);
-  const columns = await detectFormats(table, mappedColumns, options);
+  const columns = mapColumns(table, options.map ?? []).map(column => ({
+    ...column,
+    ...createCellParser(column, options),
+  }));
 
   const { rows, problems, skippedRowCounts } = parseRows(table, columns, options, logProgress);
   const assetCount = await stageAssets(client, rows);

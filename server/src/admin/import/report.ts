@@ -1,10 +1,10 @@
 import { formatCount, formatNumber, formatTable } from '../cli/output.js';
-import type { Column } from './columns/detectFormats.js';
+import type { Column } from './cells/createCellParser.js';
 import { FALLBACKS } from './database/fallbacks.js';
 import type { PlanSummary } from './database/summarisePlan.js';
 import type { ImportOptions } from './options.js';
 import { quoteValue } from './problems.js';
-import type { Table } from './readers/openTable.js';
+import type { Table } from './readers/Table.js';
 import type { SkippedRowKind } from './rows/skippedRows.js';
 
 export interface ImportReport {
@@ -29,9 +29,9 @@ export function formatReport(report: ImportReport, options: ImportOptions): stri
 }
 
 function formatMappedColumns(columns: Column[]): string {
-  const rows = columns.map(({ header, field, formats: [format, ...otherFormats] }) => {
-    const isSettled = format !== undefined && otherFormats.length === 0;
-    return [header, isSettled ? `${field} (${format.description})` : field];
+  const rows = columns.map(({ header, field, detector }) => {
+    const format = detector?.settledFormat;
+    return [header, format ? `${field} (${format.description})` : field];
   });
   return formatTable(['Column', 'Read as'], rows);
 }

@@ -1,5 +1,6 @@
-import { MAX_COST_FRACTION_DIGITS } from '../../../domain/fields.js';
+import { MAX_COST_FRACTION_DIGITS, MAX_COST_INTEGER_DIGITS } from '../../../domain/fields.js';
 import { findCurrencyCode, isCurrencyUnit } from './currency.js';
+import { InvalidCellError } from './InvalidCellError.js';
 
 export const DECIMAL_SEPARATORS = ['.', ','] as const;
 export type DecimalSeparator = (typeof DECIMAL_SEPARATORS)[number];
@@ -24,6 +25,13 @@ export function parseCost(text: string, decimalSeparator: DecimalSeparator): str
 
 export function formatCost(cost: number): string {
   return cost.toFixed(MAX_COST_FRACTION_DIGITS);
+}
+
+export function checkCostRange(cost: string): string {
+  if (Math.abs(Number(cost)) >= 10 ** MAX_COST_INTEGER_DIGITS) {
+    throw new InvalidCellError(`has more than ${MAX_COST_INTEGER_DIGITS} integer digits.`);
+  }
+  return cost;
 }
 
 /** Returns the currency code of a cost such as "€149" or "149 CHF". */

@@ -1,89 +1,79 @@
-import {
-  ASSET_MAX_LENGTHS,
-  MAX_BARCODE_LENGTH,
-  MAX_COST_INTEGER_DIGITS,
-} from '../../../domain/fields.js';
-import { splitBarcodes } from '../../csvFormat/barcodeList.js';
+import { ASSET_MAX_LENGTHS } from '../../../domain/fields.js';
 import { getAliasKey } from '../aliases.js';
-import type { Column } from '../columns/detectFormats.js';
+import type { MappedColumn } from '../columns/mapColumns.js';
 import type { ImportOptions } from '../options.js';
 import type { Cell } from '../readers/Sheet.js';
 import { createConditionParser } from './condition.js';
+import { checkCostRange } from './cost.js';
 import { parseCurrency } from './currency.js';
-import { parseWithFormats } from './formats.js';
-import { InvalidCellError } from './InvalidCellError.js';
+import { checkNotSerialDate, parseDate, parseTimestamp } from './date.js';
+import type { FormatDetector } from './FormatDetector.js';
+import { createCostDetector, createDateDetector } from './formats.js';
+import { parseBarcode, parseBarcodeList, parseCode, parseIdentifier } from './identifiers.js';
 import { createStatusParser } from './status.js';
-import { getCellText, parseIdentifier, parseText } from './text.js';
+import { parseText } from './text.js';
 
-/** Returns a list for a barcode column and null for a missing value, or throws InvalidCellError. */
-export type CellParser = (cell: Cell) => string | string[] | null;
+export interface CellParser {
+  /** Returns a list for a barcode column and '' for a missing value, or throws InvalidCellError. */
+  parseCell: (cell: Cell) => string | string[];
+  /** Only date and cost columns have one. */
+  detector?: FormatDetector;
+}
+
+export type Column = MappedColumn & CellParser;
 
 /** What people and accounting formats write for "no value". In a text column it stays text. */
-const PLACEHOLDER_PATTERN = /^(|n\/?a|none|null|unknown|0000-00-00|\p{Sc}? *[-–—]+)$/iu;
+const PLACEHOLDER_PATTERN = /^(|n\/?a|none|null|0000-00-00|\p{Sc}? *[-–—]+)$/iu;
 
-export function createCellParser(column: Column, options: ImportOptions): CellParser {
-  const { field, formats, header } = column;
-
+export function createCellParser(
+  { field, header }: MappedColumn,
+  options: ImportOptions,
+): CellParser {
   switch (field) {
     case 'code':
-      return parseCode;
+      return { parseCell: parseCode };
     case 'serial_number':
     case 'order_ref':
-      return cell => parseIdentifier(getCellText(cell), ASSET_MAX_LENGTHS[field]) || null;
+      return { parseCell: cell => parseIdentifier(cell, ASSET_MAX_LENGTHS[field]) };
     case 'barcode_values':
-      return getAliasKey(header) === getAliasKey(field) ? parseBarcodeList : parseSingleBarcode;
+      // Only Tagbeam's own column is a list. In any other, "|" is part of the barcode.
+      return {
+        parseCell: getAliasKey(header) === getAliasKey(field) ? parseBarcodeList : parseBarcode,
+      };
     case 'status':
-      return allowPlaceholder(createStatusParser(options.statusMap ?? []));
+      return { parseCell: allowPlaceholder(createStatusParser(options.statusMap ?? [])) };
     case 'condition':
-      return allowPlaceholder(createConditionParser(options.conditionMap ?? []));
+      return { parseCell: allowPlaceholder(createConditionParser(options.conditionMap ?? [])) };
     case 'currency':
-      return allowPlaceholder(parseCurrency);
+      return { parseCell: allowPlaceholder(parseCurrency) };
     case 'purchase_cost':
-      return allowPlaceholder((_text, cell) => checkCostRange(parseWithFormats(cell, formats)));
+      return createCostParser(createCostDetector(options.decimalSeparator));
     case 'assigned_at':
     case 'purchase_date':
     case 'warranty_end':
+      return createDateParser(createDateDetector(parseDate, options.dateOrder));
     case 'updated_at':
-      return allowPlaceholder(text => parseWithFormats(checkNotSerialDate(text), formats));
+      return createDateParser(createDateDetector(parseTimestamp, options.dateOrder));
     default:
-      return cell => parseText(getCellText(cell), ASSET_MAX_LENGTHS[field]) || null;
+      return { parseCell: cell => parseText(cell, ASSET_MAX_LENGTHS[field]) };
   }
 }
 
-function allowPlaceholder(parseValue: (text: string, cell: Cell) => string): CellParser {
+function createCostParser(detector: FormatDetector): CellParser {
+  const parseCell = allowPlaceholder((_text, cell) => checkCostRange(detector.parseCell(cell)));
+  return { parseCell, detector };
+}
+
+function createDateParser(detector: FormatDetector): CellParser {
+  const parseCell = allowPlaceholder(text => detector.parseCell(checkNotSerialDate(text)));
+  return { parseCell, detector };
+}
+
+function allowPlaceholder(
+  parseValue: (text: string, cell: Cell) => string,
+): (cell: Cell) => string {
   return cell => {
-    const text = getCellText(cell);
-    return PLACEHOLDER_PATTERN.test(text) ? null : parseValue(text, cell);
+    const text = String(cell);
+    return PLACEHOLDER_PATTERN.test(text) ? '' : parseValue(text, cell);
   };
-}
-
-function parseCode(cell: Cell): string {
-  const text = getCellText(cell);
-  if (text === '') {
-    throw new InvalidCellError('is empty. Every asset needs a code.');
-  }
-  return parseIdentifier(text, ASSET_MAX_LENGTHS.code);
-}
-
-function parseBarcodeList(cell: Cell): string[] {
-  return splitBarcodes(getCellText(cell)).map(text => parseIdentifier(text, MAX_BARCODE_LENGTH));
-}
-
-export function parseSingleBarcode(cell: Cell): string[] {
-  const text = getCellText(cell);
-  return text === '' ? [] : [parseIdentifier(text, MAX_BARCODE_LENGTH)];
-}
-
-function checkCostRange(cost: string): string {
-  if (Math.abs(Number(cost)) >= 10 ** MAX_COST_INTEGER_DIGITS) {
-    throw new InvalidCellError(`has more than ${MAX_COST_INTEGER_DIGITS} integer digits.`);
-  }
-  return cost;
-}
-
-function checkNotSerialDate(text: string): string {
-  if (/^\d+$/.test(text)) {
-    throw new InvalidCellError('is a number, not a date. Format the column as dates.');
-  }
-  return text;
 }

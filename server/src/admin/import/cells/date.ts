@@ -2,10 +2,12 @@ import { formatISO } from 'date-fns/formatISO';
 import { isValid } from 'date-fns/isValid';
 import { parse } from 'date-fns/parse';
 import { z } from 'zod';
+import { InvalidCellError } from './InvalidCellError.js';
 
 export const DATE_ORDERS = ['day-first', 'month-first'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
+const UTC_TIMESTAMP_PATTERN = z.regexes.datetime({});
 const TIME_SUFFIX_PATTERN =
   /(?:T|,? (?:at )?)(\d{1,2}:\d\d(?::\d\d(?:\.\d+)?)?(?: ?[AP]M)?(?: ?(?:Z|UTC|GMT|[+-]\d\d(?::?\d\d)?))?)$/i;
 
@@ -37,11 +39,12 @@ const PATTERNS: Record<DateOrder, Record<string, string>> = {
  * day is dropped, and a two-digit year is the one within 50 years of today.
  */
 export function parseDate(text: string, order: DateOrder): string | undefined {
-  if (z.regexes.date.test(text)) {
-    return text.startsWith('0000') ? undefined : text;
+  const dateText = text.replace(TIME_SUFFIX_PATTERN, '');
+  if (z.regexes.date.test(dateText)) {
+    return dateText.startsWith('0000') ? undefined : dateText;
   }
 
-  const parts = splitDate(text);
+  const parts = splitDate(dateText);
   const pattern = PATTERNS[order][getShape(parts)];
   if (pattern === undefined) {
     return undefined;
@@ -57,16 +60,26 @@ export function parseTimestamp(text: string, order: DateOrder): string | undefin
   if (date === undefined) {
     return undefined;
   }
+  if (UTC_TIMESTAMP_PATTERN.test(text)) {
+    return text;
+  }
 
   const time = TIME_SUFFIX_PATTERN.exec(text)?.[1] ?? '00:00';
   const timestamp = new Date(`${date} ${time.replace(/(?=[AP]M)/i, ' ')}`);
   return isValid(timestamp) ? timestamp.toISOString() : undefined;
 }
 
+/** A spreadsheet shows a date as a count of days, such as 45352, when its format is lost. */
+export function checkNotSerialDate(text: string): string {
+  if (/^\d+$/.test(text)) {
+    throw new InvalidCellError('is a number, not a date. Format the column as dates.');
+  }
+  return text;
+}
+
 /** Returns the day, month and year in their written order. */
 function splitDate(text: string): string[] {
   return text
-    .replace(TIME_SUFFIX_PATTERN, '')
     .replace(/^(mon|tue|wed|thu|fri|sat|sun)[a-z]*/i, '')
     .replace(/(?<=\d)(st|nd|rd|th)\b/i, '')
     .replace(/\bsept\b/i, 'Sep')

@@ -1,6 +1,5 @@
 import { CommandError } from '../../cli/CommandError.js';
-import { getCellText } from '../cells/text.js';
-import type { Table } from '../readers/openTable.js';
+import type { Table } from '../readers/Table.js';
 import type { Cell } from '../readers/Sheet.js';
 import { getColumnIndex } from './mapColumns.js';
 
@@ -18,7 +17,7 @@ export function compileBarcodeTemplate(template: string, table: Table): (cells: 
 
   return cells => {
     const values = new Map(
-      placeholders.map(({ text, columnIndex }) => [text, getCellText(cells[columnIndex] ?? '')]),
+      placeholders.map(({ text, columnIndex }) => [text, String(cells[columnIndex] ?? '')]),
     );
     if ([...values.values()].includes('')) {
       return '';

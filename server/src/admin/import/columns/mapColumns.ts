@@ -2,7 +2,7 @@ import { CommandError } from '../../cli/CommandError.js';
 import type { AssetField } from '../../csvFormat/assetFields.js';
 import { getAliasKey } from '../aliases.js';
 import { quoteValue } from '../problems.js';
-import type { Table } from '../readers/openTable.js';
+import type { Table } from '../readers/Table.js';
 import { createFieldLookup, HEADER_ALIASES, type HeaderAlias } from './headerAliases.js';
 
 export interface MappedColumn {

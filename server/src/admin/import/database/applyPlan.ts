@@ -12,11 +12,18 @@ const MIN_ANALYZE_CHANGE_COUNT = 1000;
 
 const UPDATED_FIELDS = ASSET_FIELDS.filter(field => field !== 'code');
 
-const UPSERT_BATCH_SQL = `
+// Two statements, because INSERT ... ON CONFLICT is slower for new rows.
+const INSERT_BATCH_SQL = `
   INSERT INTO assets (org_id, ${ASSET_FIELDS.join(', ')})
-  SELECT $1, ${ASSET_FIELDS.join(', ')} FROM planned_assets WHERE position > $2 AND position <= $3
-  ON CONFLICT (org_id, code) DO UPDATE
-  SET ${UPDATED_FIELDS.map(field => `${field} = excluded.${field}`).join(', ')}`;
+  SELECT $1, ${ASSET_FIELDS.join(', ')}
+  FROM planned_assets
+  WHERE stored_id IS NULL AND position BETWEEN $2 AND $3`;
+
+const UPDATE_BATCH_SQL = `
+  UPDATE assets
+  SET ${UPDATED_FIELDS.map(field => `${field} = planned.${field}`).join(', ')}
+  FROM planned_assets AS planned
+  WHERE stored_id IS NOT NULL AND assets.id = stored_id AND position BETWEEN $1 AND $2`;
 
 export async function applyPlan(
   client: pg.Client,
@@ -29,12 +36,14 @@ export async function applyPlan(
   }
 
   const changeCount = summary.createdCount + summary.updatedCount;
-  await client.query('CREATE INDEX ON planned_assets (position)');
   for (let offset = 0; offset < changeCount; offset += BATCH_SIZE) {
     if (offset > 0) {
       logProgress(`Wrote ${formatNumber(offset)} of ${formatCount(changeCount, 'asset')}`);
     }
-    await client.query(UPSERT_BATCH_SQL, [orgId, offset, offset + BATCH_SIZE]);
+
+    const positionRange = [offset + 1, offset + BATCH_SIZE];
+    await client.query(INSERT_BATCH_SQL, [orgId, ...positionRange]);
+    await client.query(UPDATE_BATCH_SQL, positionRange);
   }
 
   // The statistics commit with the rows, so no search is planned from outdated ones.

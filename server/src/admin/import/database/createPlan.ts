@@ -25,7 +25,7 @@ export async function createPlan(
   await client.query(
     `CREATE TEMPORARY TABLE planned_assets ON COMMIT DROP AS
      SELECT row_number() OVER (ORDER BY staged.code) AS position,
-       stored.id IS NULL AS is_new,
+       stored.id AS stored_id,
        array_remove(ARRAY[${fallbackChecks.join(', ')}], NULL) AS fallback_fields,
        staged.code,
        resolved.*,
@@ -41,6 +41,9 @@ export async function createPlan(
      WHERE ROW(resolved.*) IS DISTINCT FROM ROW(${joinFields(field => `stored.${field}`)})`,
     [orgId, defaultCurrency],
   );
+
+  await client.query('CREATE INDEX ON planned_assets (position)');
+  await client.query('ANALYZE planned_assets (position, stored_id)');
 }
 
 function joinFields(getSql: (field: AssetField) => string): string {

@@ -1,5 +1,5 @@
 import { pipeline } from 'node:stream/promises';
-import { stringify } from 'csv-stringify';
+import { stringify } from 'csv-stringify/sync';
 import type pg from 'pg';
 import { from as copyFrom } from 'pg-copy-streams';
 import { ASSET_FIELDS } from '../../csvFormat/assetFields.js';
@@ -7,6 +7,9 @@ import type { MappedColumn } from '../columns/mapColumns.js';
 import { MAX_PROBLEM_COUNT } from '../limits.js';
 import type { Problem } from '../problems.js';
 import type { ParsedRow } from '../rows/createRowParser.js';
+
+/** Each chunk of a COPY stream costs one socket write. */
+const ROWS_PER_CHUNK = 200;
 
 const SCALAR_FIELDS = ASSET_FIELDS.filter(field => field !== 'barcode_values');
 
@@ -22,17 +25,28 @@ export async function stageAssets(
   );
 
   const copyStream = client.query(copyFrom('COPY staged_assets FROM STDIN (FORMAT csv)'));
-  await pipeline(formatRecords(rows), stringify(), copyStream);
+  await pipeline(formatChunks(rows), copyStream);
 
   // Autovacuum cannot see temporary tables, and the joins that follow need statistics.
   await client.query('ANALYZE staged_assets (code)');
   return copyStream.rowCount;
 }
 
-async function* formatRecords(rows: AsyncIterable<ParsedRow>): AsyncIterable<unknown[]> {
+async function* formatChunks(rows: AsyncIterable<ParsedRow>): AsyncIterable<string> {
+  let records: unknown[][] = [];
+
   for await (const { rowNumber, barcodes, values } of rows) {
-    yield [rowNumber, JSON.stringify(barcodes), ...SCALAR_FIELDS.map(field => values[field])];
+    records.push([
+      rowNumber,
+      JSON.stringify(barcodes),
+      ...SCALAR_FIELDS.map(field => values[field]),
+    ]);
+    if (records.length === ROWS_PER_CHUNK) {
+      yield stringify(records);
+      records = [];
+    }
   }
+  yield stringify(records);
 }
 
 /** Runs in the database, because a set of all codes would grow with the file. */

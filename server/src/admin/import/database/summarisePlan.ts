@@ -15,8 +15,8 @@ export interface PlanSummary {
 
 export async function summarisePlan(client: pg.Client, orgId: string): Promise<PlanSummary> {
   const stagedCount = await countRows(client, 'staged_assets');
-  const createdCount = await countRows(client, 'planned_assets WHERE is_new');
-  const updatedCount = await countRows(client, 'planned_assets WHERE NOT is_new');
+  const createdCount = await countRows(client, 'planned_assets WHERE stored_id IS NULL');
+  const updatedCount = await countRows(client, 'planned_assets WHERE stored_id IS NOT NULL');
 
   return {
     createdCount,

@@ -1,23 +1,14 @@
 import { statSync } from 'node:fs';
 import path from 'node:path';
 import { CommandError } from '../../cli/CommandError.js';
-import { getCellText } from '../cells/text.js';
 import { createFieldLookup } from '../columns/headerAliases.js';
 import type { ImportOptions } from '../options.js';
 import { openCsvSheets } from './csvSheets.js';
-import type { Row, Sheet } from './Sheet.js';
+import type { Sheet } from './Sheet.js';
+import { createTable, hasContent, type Table } from './Table.js';
 import { openXlsxSheets } from './xlsxSheets.js';
 
 const UNSUPPORTED_EXTENSIONS = ['.xls', '.xlsb', '.xlsm', '.ods', '.numbers'];
-
-/** The header row of a file and the rows below it. */
-export interface Table {
-  description: string;
-  headerRowNumber: number;
-  headers: string[];
-  /** Leaves out empty rows. Starts from the first data row on every call. */
-  readDataRows: () => AsyncIterable<Row>;
-}
 
 interface Candidate {
   table: Table;
@@ -59,8 +50,9 @@ function assertSupportedFile(filePath: string, extension: string): void {
 
 function listCandidates(sheet: Sheet, options: ImportOptions): Candidate[] {
   const findField = createFieldLookup(options.map ?? []);
+  const headerRows = sheet.leadingRows.filter(row => hasContent(row.cells));
 
-  return sheet.leadingRows.filter(hasContent).map(row => {
+  return headerRows.map(row => {
     const table = createTable(sheet, row);
     const fields = new Set(table.headers.flatMap(header => findField(header) ?? []));
     return { table, hasCodeColumn: fields.has('code'), fieldCount: fields.size };
@@ -84,23 +76,4 @@ function assertOneAssetSheet(candidates: Candidate[]): void {
       `The workbook has a code column in ${[...descriptions].join(' and ')}. Choose one with --sheet.`,
     );
   }
-}
-
-function createTable(sheet: Sheet, headerRow: Row): Table {
-  return {
-    description: sheet.description,
-    headerRowNumber: headerRow.rowNumber,
-    headers: headerRow.cells.map(getCellText),
-    async *readDataRows() {
-      for await (const row of sheet.readRows()) {
-        if (row.rowNumber > headerRow.rowNumber && hasContent(row)) {
-          yield row;
-        }
-      }
-    },
-  };
-}
-
-function hasContent(row: Row): boolean {
-  return row.cells.some(cell => getCellText(cell) !== '');
 }

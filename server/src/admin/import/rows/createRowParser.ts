@@ -2,19 +2,13 @@ import { MAX_BARCODE_COUNT } from '../../../domain/fields.js';
 import { formatCount } from '../../cli/output.js';
 import type { AssetField } from '../../csvFormat/assetFields.js';
 import { findCostCurrency } from '../cells/cost.js';
-import {
-  createCellParser,
-  parseSingleBarcode,
-  type CellParser,
-} from '../cells/createCellParser.js';
+import type { Column } from '../cells/createCellParser.js';
+import { parseBarcode } from '../cells/identifiers.js';
 import { InvalidCellError } from '../cells/InvalidCellError.js';
-import { getCellText } from '../cells/text.js';
 import { compileBarcodeTemplate } from '../columns/barcodeTemplate.js';
-import type { Column } from '../columns/detectFormats.js';
-import type { ImportOptions } from '../options.js';
 import type { Problem } from '../problems.js';
-import type { Table } from '../readers/openTable.js';
 import type { Cell, Row } from '../readers/Sheet.js';
+import { hasContent, type Table } from '../readers/Table.js';
 
 export interface ParsedRow {
   rowNumber: number;
@@ -25,19 +19,16 @@ export interface ParsedRow {
 }
 
 /** A column, or a barcode template, which acts as a computed column. */
-interface FieldSource {
-  header: string;
-  field: AssetField;
+interface FieldSource extends Omit<Column, 'index'> {
   getCell: (cells: Cell[]) => Cell;
-  parseCell: CellParser;
 }
 
 export function createRowParser(
   table: Table,
   columns: Column[],
-  options: ImportOptions,
+  barcodeTemplates: string[],
 ): (row: Row) => ParsedRow {
-  const sources = listFieldSources(table, columns, options);
+  const sources = listFieldSources(table, columns, barcodeTemplates);
   const minCellCount = Math.max(...columns.map(column => column.index)) + 1;
   const headerCount = table.headers.length;
 
@@ -45,7 +36,7 @@ export function createRowParser(
     const row: ParsedRow = { rowNumber, values: {}, barcodes: [], problems: [] };
 
     // A missing or unquoted delimiter moves every later value into the wrong column.
-    if (cells.length < minCellCount || cells.slice(headerCount).some(cell => cell !== '')) {
+    if (cells.length < minCellCount || hasContent(cells.slice(headerCount))) {
       const reason = `has ${formatCount(cells.length, 'cell')}, but the header has ${headerCount}.`;
       return { ...row, problems: [{ rowNumber, reason }] };
     }
@@ -60,19 +51,21 @@ export function createRowParser(
   };
 }
 
-function listFieldSources(table: Table, columns: Column[], options: ImportOptions): FieldSource[] {
+function listFieldSources(
+  table: Table,
+  columns: Column[],
+  barcodeTemplates: string[],
+): FieldSource[] {
   const columnSources = columns.map<FieldSource>(column => ({
-    header: column.header,
-    field: column.field,
+    ...column,
     getCell: cells => cells[column.index] ?? '',
-    parseCell: createCellParser(column, options),
   }));
 
-  const templateSources = (options.barcodeTemplate ?? []).map<FieldSource>(template => ({
+  const templateSources = barcodeTemplates.map<FieldSource>(template => ({
     header: template,
     field: 'barcode_values',
     getCell: compileBarcodeTemplate(template, table),
-    parseCell: parseSingleBarcode,
+    parseCell: parseBarcode,
   }));
 
   return [...columnSources, ...templateSources];
@@ -83,12 +76,12 @@ function addField(row: ParsedRow, { header, field, parseCell }: FieldSource, cel
     const value = parseCell(cell);
     if (Array.isArray(value)) {
       row.barcodes = [...new Set([...row.barcodes, ...value])];
-    } else if (value !== null) {
+    } else if (value !== '') {
       row.values[field] = value;
     }
 
     if (field === 'purchase_cost') {
-      row.values.currency ??= findCostCurrency(getCellText(cell));
+      row.values.currency ??= findCostCurrency(String(cell));
     }
   } catch (error) {
     if (!(error instanceof InvalidCellError)) {

@@ -1,10 +1,11 @@
 import { formatCount } from '../../cli/output.js';
-import type { Column } from '../columns/detectFormats.js';
+import type { Column } from '../cells/createCellParser.js';
 import { MAX_PROBLEM_COUNT } from '../limits.js';
 import type { ImportOptions } from '../options.js';
 import type { Problem } from '../problems.js';
 import type { ProgressLogger } from '../progress.js';
-import type { Table } from '../readers/openTable.js';
+import type { Row } from '../readers/Sheet.js';
+import { readColumn, type Table } from '../readers/Table.js';
 import { createRowParser, type ParsedRow } from './createRowParser.js';
 import { findSkippedRowKind, type SkippedRowKind } from './skippedRows.js';
 
@@ -23,9 +24,22 @@ export function parseRows(
   options: ImportOptions,
   logProgress: ProgressLogger,
 ): ParseResult {
-  const parseRow = createRowParser(table, columns, options);
+  const parseRow = createRowParser(table, columns, options.barcodeTemplate ?? []);
   const problems: Problem[] = [];
   const skippedRowCounts = new Map<SkippedRowKind, number>();
+
+  /** Reads ahead only for an ambiguous date or cost, so most files are read once. */
+  async function parseWithLookahead(row: Row): Promise<ParsedRow> {
+    let parsedRow = parseRow(row);
+
+    for (const { index, detector } of columns) {
+      if (detector?.needsScan) {
+        await detector.scanColumn(readColumn(table, index));
+        parsedRow = parseRow(row);
+      }
+    }
+    return parsedRow;
+  }
 
   async function* generateRows(): AsyncIterable<ParsedRow> {
     for await (const row of table.readDataRows()) {
@@ -39,7 +53,7 @@ export function parseRows(
         continue;
       }
 
-      const parsedRow = parseRow(row);
+      const parsedRow = await parseWithLookahead(row);
       problems.push(...parsedRow.problems);
       if (problems.length >= MAX_PROBLEM_COUNT) {
         return;
