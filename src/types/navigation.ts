@@ -11,7 +11,7 @@ export type AssetListFilter =
 
 export type TabParamList = {
   Dashboard: undefined;
-  Search: { term?: string } | undefined;
+  Search: { term: string } | undefined;
   Scan: undefined;
   Labels: undefined;
   Profile: undefined;
