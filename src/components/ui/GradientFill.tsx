@@ -1,0 +1,27 @@
+import { type ReactElement, useId } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+
+interface Props {
+  startColor: string;
+  endColor: string;
+}
+
+/** Fills its parent with a diagonal gradient. */
+export function GradientFill({ startColor, endColor }: Props): ReactElement {
+  const gradientId = useId();
+
+  return (
+    <View aria-hidden style={StyleSheet.absoluteFill}>
+      <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
+        <Defs>
+          <LinearGradient id={gradientId} x1={0} y1={0} x2={1} y2={0.6}>
+            <Stop offset={0} stopColor={startColor} />
+            <Stop offset={1} stopColor={endColor} />
+          </LinearGradient>
+        </Defs>
+        <Rect width={100} height={100} fill={`url(#${gradientId})`} />
+      </Svg>
+    </View>
+  );
+}
