@@ -1,0 +1,69 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { usePalette } from '../context/ThemeContext';
+import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
+import { radii, shadows } from '../theme/metrics';
+import { palettes } from '../theme/palette';
+import { CAMERA_TAB_BAR_STYLE, getTabBarMargin, TAB_BAR_HEIGHT } from '../theme/tabBar';
+import { TabButton } from './TabButton';
+
+export function FloatingTabBar({
+  state,
+  descriptors,
+  navigation,
+  insets,
+}: BottomTabBarProps): ReactElement | null {
+  const themePalette = usePalette();
+  const isKeyboardVisible = useIsKeyboardVisible();
+
+  if (isKeyboardVisible) {
+    return null;
+  }
+
+  const focusedRoute = state.routes[state.index];
+  const focusedOptions = focusedRoute && descriptors[focusedRoute.key]?.options;
+  const isOverCamera = focusedOptions?.tabBarStyle === CAMERA_TAB_BAR_STYLE;
+  const palette = isOverCamera ? palettes.dark : themePalette;
+
+  function selectTab(route: { key: string; name: string }): void {
+    // `useScrollToTop` listens for this event.
+    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    navigation.navigate(route.name);
+  }
+
+  return (
+    <View style={[styles.container, { bottom: getTabBarMargin(insets.bottom) }]}>
+      <View
+        role="tablist"
+        style={[styles.capsule, { backgroundColor: palette.card, borderColor: palette.divider }]}
+      >
+        {state.routes.map(route => (
+          <TabButton
+            key={route.key}
+            name={route.name}
+            isSelected={route === focusedRoute}
+            palette={palette}
+            onPress={() => selectTab(route)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { position: 'absolute', left: 14, right: 14, pointerEvents: 'box-none' },
+  capsule: {
+    width: '100%',
+    maxWidth: 480,
+    height: TAB_BAR_HEIGHT,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    padding: 5,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    boxShadow: shadows.floating,
+  },
+});
