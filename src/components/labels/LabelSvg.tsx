@@ -5,7 +5,15 @@ import Svg, { G, Path, Rect, Text } from 'react-native-svg';
 import { convertToPixels } from '../../domain/labels/geometry';
 import type { LabelLayout } from '../../domain/labels/labelLayout';
 import { QR_ERROR_CORRECTION_LEVEL } from '../../domain/labels/symbols';
+import type { LabelFontFamily } from '../../domain/labels/textMetrics';
 import { fixedColors } from '../../theme/palette';
+
+// On iOS, react-native-svg selects a family's face by weight, and the default is Regular.
+const FONT_WEIGHTS: Record<LabelFontFamily, string> = {
+  'Inter-Medium': '500',
+  'Inter-Bold': '700',
+  'JetBrainsMono-SemiBold': '600',
+};
 
 interface Props {
   layout: LabelLayout;
@@ -55,6 +63,7 @@ export const LabelSvg = memo(function LabelSvg({ layout }: Props): ReactElement 
           x={convertToPixels(line.xMm)}
           y={convertToPixels(line.yMm)}
           fontFamily={line.font.family}
+          fontWeight={FONT_WEIGHTS[line.font.family]}
           fontSize={convertToPixels(line.font.sizeMm)}
           textAnchor={line.anchor}
           fill={fixedColors.labelInk}

@@ -1,5 +1,5 @@
 import type { Arrangement, ArrangementInput } from './arrangement';
-import { ceilToGrid, floorToGrid, getContentSize, roundToGrid } from './geometry';
+import { ceilToGrid, centreOnGrid, floorToGrid, getContentSize } from './geometry';
 import type { Paragraph } from './paragraphs';
 import { getMaxModuleMm, QUIET_ZONE_MODULES } from './symbols';
 import { fitText } from './textFitting';
@@ -11,8 +11,9 @@ const MAX_MODULE_MM = 0.75;
 /** The bars' share of the label height. They take more than `min` when the text leaves space. */
 const BAR_HEIGHT_SHARE = { min: 0.33, max: 0.45 };
 
-/** The gap between the bars and the text, as a share of the label height. */
+/** Shares of the label height: the gap between bars and text, and the top and bottom padding. */
 const GAP_SHARE = 0.03;
+const PADDING_SHARE = 0.06;
 
 /** The code belongs directly under the bars, so the fields chosen before it go above them. */
 function splitAroundBars(paragraphs: Paragraph[]): { above: Paragraph[]; below: Paragraph[] } {
@@ -24,7 +25,8 @@ function splitAroundBars(paragraphs: Paragraph[]): { above: Paragraph[]; below: 
 
 export function arrangeCode128Label(input: ArrangementInput): Arrangement {
   const { design, content, symbol, margins } = input;
-  const contentSize = getContentSize(design, margins);
+  const verticalMm = Math.max(margins.verticalMm, design.heightMm * PADDING_SHARE);
+  const contentSize = getContentSize(design, { ...margins, verticalMm });
   const gapMm = design.heightMm * GAP_SHARE;
   const paragraphs = fitText(design, content, {
     widthMm: contentSize.widthMm,
@@ -46,7 +48,7 @@ export function arrangeCode128Label(input: ArrangementInput): Arrangement {
   const quietZoneMm = moduleMm * QUIET_ZONE_MODULES.code128;
   const widthMm = moduleMm * symbol.moduleCount;
   const centreXMm = design.widthMm / 2;
-  const xMm = roundToGrid(centreXMm - widthMm / 2);
+  const xMm = centreOnGrid(widthMm, design.widthMm, Math.max(quietZoneMm, margins.horizontalMm));
   const symbolBox = { xMm, yMm: barTopMm, widthMm, heightMm: barBottomMm - barTopMm };
 
   return {

@@ -41,6 +41,11 @@ export function ceilToGrid(lengthMm: number): number {
   return Math.ceil(lengthMm / GRID_STEP_MM) * GRID_STEP_MM;
 }
 
+/** Returns the grid offset that centres `lengthMm`, or `minOffsetMm` if that is greater. */
+export function centreOnGrid(lengthMm: number, containerMm: number, minOffsetMm: number): number {
+  return Math.max(floorToGrid((containerMm - lengthMm) / 2), minOffsetMm);
+}
+
 export function getContentSize(size: Size, margins: Margins): Size {
   return {
     widthMm: size.widthMm - 2 * margins.horizontalMm,

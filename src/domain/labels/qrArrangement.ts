@@ -1,5 +1,5 @@
 import type { Arrangement, ArrangementInput } from './arrangement';
-import { floorToGrid, getContentSize, type Point, roundToGrid } from './geometry';
+import { centreOnGrid, getContentSize, type Point, roundToGrid } from './geometry';
 import {
   countModulesWithQuietZones,
   getMaxModuleMm,
@@ -21,6 +21,8 @@ interface QrMetrics {
   moduleMm: number;
   sideMm: number;
   quietZoneMm: number;
+  /** The closest that the symbol may be to the label's top left corner. */
+  minOrigin: Point;
 }
 
 function getQrMetrics({ design, symbol, margins }: ArrangementInput, targetMm: number): QrMetrics {
@@ -29,11 +31,16 @@ function getQrMetrics({ design, symbol, margins }: ArrangementInput, targetMm: n
     Math.max(targetModuleMm, MIN_MODULE_MM),
     getMaxModuleMm(symbol, design, margins),
   );
+  const quietZoneMm = moduleMm * QUIET_ZONE_MODULES.qr;
 
   return {
     moduleMm,
     sideMm: moduleMm * symbol.moduleCount,
-    quietZoneMm: moduleMm * QUIET_ZONE_MODULES.qr,
+    quietZoneMm,
+    minOrigin: {
+      xMm: Math.max(quietZoneMm, margins.horizontalMm),
+      yMm: Math.max(quietZoneMm, margins.verticalMm),
+    },
   };
 }
 
@@ -56,8 +63,8 @@ function positionSymbol({ moduleMm, sideMm, quietZoneMm }: QrMetrics, { xMm, yMm
 function arrangeRow(input: ArrangementInput): Arrangement {
   const { design, content, margins } = input;
   const metrics = getQrMetrics(input, design.widthMm * ROW_WIDTH_SHARE);
-  const symbolXMm = Math.max(metrics.quietZoneMm, margins.horizontalMm);
-  const symbolYMm = (design.heightMm - metrics.sideMm) / 2;
+  const symbolXMm = metrics.minOrigin.xMm;
+  const symbolYMm = centreOnGrid(metrics.sideMm, design.heightMm, metrics.minOrigin.yMm);
 
   const textXMm = symbolXMm + metrics.sideMm + metrics.quietZoneMm;
   const rightPaddingMm = (symbolXMm + margins.horizontalMm) / 2;
@@ -69,7 +76,7 @@ function arrangeRow(input: ArrangementInput): Arrangement {
   const textYMm = (design.heightMm - measureHeightMm(paragraphs)) / 2;
 
   return {
-    ...positionSymbol(metrics, { xMm: symbolXMm, yMm: floorToGrid(symbolYMm) }),
+    ...positionSymbol(metrics, { xMm: symbolXMm, yMm: symbolYMm }),
     paragraphs,
     textLines: positionLines(paragraphs, { xMm: textXMm, yMm: textYMm }, 'start'),
   };
@@ -79,7 +86,7 @@ function arrangeRow(input: ArrangementInput): Arrangement {
 function arrangeColumn(input: ArrangementInput): Arrangement {
   const { design, content, margins } = input;
   const metrics = getQrMetrics(input, design.heightMm * COLUMN_HEIGHT_SHARE);
-  const minSymbolYMm = Math.max(metrics.quietZoneMm, margins.verticalMm);
+  const minSymbolYMm = metrics.minOrigin.yMm;
   const textOffsetMm = metrics.sideMm + metrics.quietZoneMm;
 
   const bottomPaddingMm = (minSymbolYMm + margins.verticalMm) / 2;
@@ -89,9 +96,9 @@ function arrangeColumn(input: ArrangementInput): Arrangement {
   };
   const paragraphs = fitText(design, content, textArea);
 
-  const centredYMm = (design.heightMm - textOffsetMm - measureHeightMm(paragraphs)) / 2;
-  const symbolYMm = Math.max(floorToGrid(centredYMm), minSymbolYMm);
-  const symbolXMm = floorToGrid((design.widthMm - metrics.sideMm) / 2);
+  const columnHeightMm = textOffsetMm + measureHeightMm(paragraphs);
+  const symbolYMm = centreOnGrid(columnHeightMm, design.heightMm, minSymbolYMm);
+  const symbolXMm = centreOnGrid(metrics.sideMm, design.widthMm, metrics.minOrigin.xMm);
   const textOrigin = { xMm: design.widthMm / 2, yMm: symbolYMm + textOffsetMm };
 
   return {
