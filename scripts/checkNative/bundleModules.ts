@@ -1,69 +1,74 @@
-import { type NodePath, parseSync, traverse, types } from '@babel/core';
-import { SourceMap, type SourceMapPayload } from 'node:module';
+import { parseSync, types } from '@babel/core';
+
+import { ENTRY_FILE } from './releaseBundle';
 
 export interface BundleModule {
-  id: number;
-  /** Relative to the project root. */
   path: string;
   /** The modules that it requires while it is being evaluated, rather than on first use. */
-  eagerDependencyIds: number[];
+  eagerDependencyPaths: string[];
 }
 
-/** Reads the `__d(factory, id, dependencyIds)` calls that define the modules of a Metro bundle. */
-export function parseBundleModules(bundleCode: string, payload: SourceMapPayload): BundleModule[] {
+/**
+ * Reads the `__d(factory, id, dependencyIds)` calls that define the modules of a Metro bundle.
+ * `sourcePaths` is from its source map: the polyfills, then the modules in the order of their ids.
+ */
+export function parseBundleModules(bundleCode: string, sourcePaths: string[]): BundleModule[] {
+  const definitions = findModuleDefinitions(bundleCode);
+  const modulePaths = sourcePaths.slice(sourcePaths.indexOf(ENTRY_FILE));
+  if (modulePaths.length !== definitions.length) {
+    throw new Error(
+      `sourcePaths lists ${modulePaths.length} modules, but bundleCode defines ${definitions.length}`,
+    );
+  }
+
+  return modulePaths.map((path, moduleId) => ({
+    path,
+    eagerDependencyPaths: findEagerDependencyIds(definitions[moduleId]).flatMap(
+      dependencyId => modulePaths[dependencyId] ?? [],
+    ),
+  }));
+}
+
+function findModuleDefinitions(bundleCode: string): types.CallExpression[] {
   const ast = parseSync(bundleCode, { configFile: false, sourceType: 'script' });
-  if (!ast) {
-    throw new Error('Babel returned no AST for bundleCode');
-  }
 
-  const sourceMap = new SourceMap(payload);
-  const modules: BundleModule[] = [];
-
-  traverse(ast, {
-    CallExpression(call) {
-      call.skip();
-
-      const [, id, dependencyIds] = call.node.arguments;
-      if (types.isNumericLiteral(id) && types.isArrayExpression(dependencyIds)) {
-        const eagerDependencyIds = findEagerDependencyIndexes(call)
-          .map(index => dependencyIds.elements[index])
-          .filter(element => types.isNumericLiteral(element))
-          .map(element => element.value);
-
-        modules.push({ id: id.value, path: findSourcePath(id, sourceMap), eagerDependencyIds });
-      }
-    },
-  });
-
-  return modules;
+  return (ast?.program.body ?? [])
+    .filter(statement => types.isExpressionStatement(statement))
+    .map(statement => statement.expression)
+    .filter(expression => types.isCallExpression(expression))
+    .filter(call => types.isIdentifier(call.callee, { name: '__d' }));
 }
 
-/** Finds each `_dependencyMap[index]` in a module factory that is outside its nested functions. */
-function findEagerDependencyIndexes(definition: NodePath<types.CallExpression>): number[] {
-  const [factory] = definition.node.arguments;
-  const indexes: number[] = [];
+/** Resolves each `_dependencyMap[index]` that is in the factory but not in a nested function. */
+function findEagerDependencyIds(definition: types.CallExpression | undefined): number[] {
+  const [factory, , dependencyIds] = definition?.arguments ?? [];
+  if (!types.isFunctionExpression(factory) || !types.isArrayExpression(dependencyIds)) {
+    throw new TypeError('definition must have the form __d(factory, id, dependencyIds)');
+  }
 
-  definition.traverse({
-    MemberExpression(member) {
-      const { object, property } = member.node;
-      if (
-        types.isIdentifier(object, { name: '_dependencyMap' }) &&
-        types.isNumericLiteral(property) &&
-        member.getFunctionParent()?.node === factory
-      ) {
-        indexes.push(property.value);
-      }
-    },
+  const eagerIds: number[] = [];
+  types.traverse(factory.body, (node, ancestors) => {
+    const index = getDependencyIndex(node);
+    if (index === null || ancestors.some(ancestor => types.isFunction(ancestor.node))) {
+      return;
+    }
+
+    // The id of an optional dependency that is not installed is null.
+    const dependencyId = dependencyIds.elements[index];
+    if (types.isNumericLiteral(dependencyId)) {
+      eagerIds.push(dependencyId.value);
+    }
   });
-
-  return indexes;
+  return eagerIds;
 }
 
-function findSourcePath(node: types.Node, sourceMap: SourceMap): string {
-  const lineNumber = node.loc?.start.line ?? 0;
-  const origin = sourceMap.findOrigin(lineNumber, Infinity);
-  if (!('fileName' in origin)) {
-    throw new Error(`The source map has no entry for bundle line ${lineNumber}`);
+function getDependencyIndex(node: types.Node): number | null {
+  if (
+    types.isMemberExpression(node) &&
+    types.isIdentifier(node.object, { name: '_dependencyMap' }) &&
+    types.isNumericLiteral(node.property)
+  ) {
+    return node.property.value;
   }
-  return origin.fileName;
+  return null;
 }

@@ -19,17 +19,15 @@ export function findDevelopmentCodeErrors(sourcePaths: string[]): string[] {
 
 /** Returns a message for each module that evaluates a deferred module before its first use. */
 export function findEagerImportErrors(modules: BundleModule[]): string[] {
-  const deferredModules = modules.filter(({ path }) => hasPrefix(path, DEFERRED_PATHS));
-  const otherModules = modules.filter(({ path }) => !hasPrefix(path, DEFERRED_PATHS));
-
-  return otherModules.flatMap(importer =>
-    deferredModules
-      .filter(({ id }) => importer.eagerDependencyIds.includes(id))
-      .map(
-        ({ path }) =>
-          `${importer.path} evaluates ${path} on load; use a named import inside a function`,
-      ),
-  );
+  return modules
+    .filter(importer => !hasPrefix(importer.path, DEFERRED_PATHS))
+    .flatMap(importer =>
+      importer.eagerDependencyPaths
+        .filter(path => hasPrefix(path, DEFERRED_PATHS))
+        .map(
+          path => `${importer.path} evaluates ${path} on load; use a named import in a function`,
+        ),
+    );
 }
 
 function hasPrefix(path: string, prefixes: string[]): boolean {

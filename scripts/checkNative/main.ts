@@ -1,6 +1,7 @@
 // Runs the steps of an Android and an iOS release build that need no platform SDK.
 import { mkdirSync, readFileSync, rmSync } from 'node:fs';
 import type { SourceMapPayload } from 'node:module';
+import { relative } from 'node:path';
 
 import { findAutolinkingErrors } from './autolinking';
 import { parseBundleModules } from './bundleModules';
@@ -42,9 +43,10 @@ function main(): void {
 
 function checkContents({ bundlePath, sourceMapPath }: ReleaseBundle): string[] {
   const sourceMap = JSON.parse(readFileSync(sourceMapPath, 'utf8')) as SourceMapPayload;
-  const modules = parseBundleModules(readFileSync(bundlePath, 'utf8'), sourceMap);
+  const sourcePaths = sourceMap.sources.map(source => relative(process.cwd(), source));
+  const modules = parseBundleModules(readFileSync(bundlePath, 'utf8'), sourcePaths);
 
-  return [...findDevelopmentCodeErrors(sourceMap.sources), ...findEagerImportErrors(modules)];
+  return [...findDevelopmentCodeErrors(sourcePaths), ...findEagerImportErrors(modules)];
 }
 
 function checkBytecode({ bundlePath }: ReleaseBundle): string[] {

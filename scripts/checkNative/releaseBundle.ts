@@ -3,6 +3,8 @@ import { statSync } from 'node:fs';
 
 import { runReactNativeCli } from './reactNativeCli';
 
+export const ENTRY_FILE = 'index.js';
+
 export const PLATFORMS = ['android', 'ios'] as const;
 
 export type Platform = (typeof PLATFORMS)[number];
@@ -27,12 +29,11 @@ export function buildReleaseBundle(platform: Platform, outputDirectory: string):
   runReactNativeCli([
     'bundle',
     `--platform=${platform}`,
-    '--entry-file=index.js',
+    `--entry-file=${ENTRY_FILE}`,
     '--dev=false',
     '--minify=false',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
-    '--sourcemap-sources-root=.',
   ]);
 
   return { bundlePath, sourceMapPath };

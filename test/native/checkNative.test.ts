@@ -5,20 +5,29 @@ import {
 } from '../../scripts/checkNative/bundleRules';
 
 describe('parseBundleModules', () => {
-  const sourceMap = { version: 3, sources: ['App.tsx'], names: [], mappings: 'AAAA' };
-  const bundleCode = `__d(function (global, _$$_REQUIRE, _dependencyMap) {
-    var _eager = _interopRequireDefault(_$$_REQUIRE(_dependencyMap[0]));
-    function App() {
-      return _$$_REQUIRE(_dependencyMap[1]).deferred;
-    }
-  },7,[20,21]);`;
-
-  it('reads the id and the source path of a module', () => {
-    expect(parseBundleModules(bundleCode, sourceMap)).toMatchObject([{ id: 7, path: 'App.tsx' }]);
-  });
+  const bundleCode = `
+    __d(function (global, _$$_REQUIRE, _dependencyMap) {
+      var _eager = _interopRequireDefault(_$$_REQUIRE(_dependencyMap[1]));
+      function App() {
+        return _$$_REQUIRE(_dependencyMap[0]).deferred;
+      }
+    },0,[1,2]);
+    __d(function () {},1,[]);
+    __d(function () {},2,[]);
+    __r(0);`;
 
   it('lists a top-level require as eager, but not one inside a function', () => {
-    expect(parseBundleModules(bundleCode, sourceMap)).toMatchObject([{ eagerDependencyIds: [20] }]);
+    const sourcePaths = ['polyfill.js', 'index.js', 'deferred.ts', 'eager.ts'];
+
+    const [entryModule] = parseBundleModules(bundleCode, sourcePaths);
+
+    expect(entryModule).toEqual({ path: 'index.js', eagerDependencyPaths: ['eager.ts'] });
+  });
+
+  it('throws when the source map and the bundle differ in their module count', () => {
+    expect(() => parseBundleModules(bundleCode, ['index.js', 'eager.ts'])).toThrow(
+      'sourcePaths lists 2 modules, but bundleCode defines 3',
+    );
   });
 });
 
@@ -36,17 +45,19 @@ describe('findDevelopmentCodeErrors', () => {
 });
 
 describe('findEagerImportErrors', () => {
-  const library = { id: 1, path: 'node_modules/bwip-js/index.js', eagerDependencyIds: [] };
-  const wrapper = { id: 2, path: 'src/domain/labels/code128.ts', eagerDependencyIds: [library.id] };
+  const libraryPath = 'node_modules/bwip-js/index.js';
+  const wrapperPath = 'src/domain/labels/code128.ts';
 
-  it('accepts a library that only its wrapper evaluates', () => {
-    expect(findEagerImportErrors([library, wrapper])).toEqual([]);
+  it('accepts a wrapper that evaluates its library', () => {
+    const wrapper = { path: wrapperPath, eagerDependencyPaths: [libraryPath] };
+
+    expect(findEagerImportErrors([wrapper])).toEqual([]);
   });
 
-  it.each([library, wrapper])('rejects another module that evaluates $path', ({ id, path }) => {
-    const importer = { id: 3, path: 'App.tsx', eagerDependencyIds: [id] };
+  it.each([libraryPath, wrapperPath])('rejects another module that evaluates %s', path => {
+    const importer = { path: 'App.tsx', eagerDependencyPaths: [path] };
 
-    expect(findEagerImportErrors([library, wrapper, importer])).toEqual([
+    expect(findEagerImportErrors([importer])).toEqual([
       expect.stringContaining(`App.tsx evaluates ${path}`),
     ]);
   });
