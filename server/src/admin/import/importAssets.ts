@@ -2,8 +2,8 @@ import type pg from 'pg';
 import { CommandError } from '../cli/CommandError.js';
 import { getOrgId } from '../organisations/repository.js';
 import { createCellParser } from './cells/createCellParser.js';
-import { mapColumns } from './columns/mapColumns.js';
-import { applyPlan } from './database/applyPlan.js';
+import { getCodeColumn, mapColumns } from './columns/mapColumns.js';
+import { applyPlan, deleteAbsentAssets } from './database/applyPlan.js';
 import { createPlan } from './database/createPlan.js';
 import { findDuplicateCodes, stageAssets } from './database/staging.js';
 import { summarisePlan } from './database/summarisePlan.js';
@@ -32,7 +32,7 @@ export async function importAssets(
   const { rows, problems, skippedRowCounts } = parseRows(table, columns, options, logProgress);
   const assetCount = await stageAssets(client, rows);
 
-  problems.push(...(await findDuplicateCodes(client, columns)));
+  problems.push(...(await findDuplicateCodes(client, getCodeColumn(table, columns))));
   if (problems.length > 0) {
     throw new CommandError(formatProblems(problems));
   }
@@ -48,7 +48,10 @@ export async function importAssets(
   const summary = await summarisePlan(client, orgId);
 
   if (!options.dryRun) {
-    await applyPlan(client, orgId, summary, { prune: options.prune, logProgress });
+    await applyPlan(client, orgId, fileFields, summary, logProgress);
+    if (options.prune) {
+      await deleteAbsentAssets(client, orgId);
+    }
   }
   return { table, columns, skippedRowCounts, summary };
 }

@@ -57,5 +57,9 @@ function formatProblem({ rowNumber, cell, reason }: Problem): string {
   if (!cell) {
     return `Row ${rowNumber} ${reason}`;
   }
-  return `Row ${rowNumber}, column ${quoteValue(cell.header)}: ${quoteValue(cell.value)} ${reason}`;
+
+  const position = `Row ${rowNumber}, column ${quoteValue(cell.header)}`;
+  return cell.value === ''
+    ? `${position} ${reason}`
+    : `${position}: ${quoteValue(cell.value)} ${reason}`;
 }

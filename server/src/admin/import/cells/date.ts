@@ -91,9 +91,10 @@ function getShape(parts: string[]): string {
   return parts.map(getPartKind).join(' ');
 }
 
-function getPartKind(part: string): 'year' | 'number' | 'month' {
+function getPartKind(part: string): 'year' | 'month' | 'number' {
   if (/^\d{4}$/.test(part)) {
     return 'year';
   }
-  return /^\d+$/.test(part) ? 'number' : 'month';
+  // date-fns would also accept a month's initial, which is ambiguous.
+  return /^[a-z]{3,}$/i.test(part) ? 'month' : 'number';
 }

@@ -2,6 +2,7 @@ import { ASSET_FIELDS, type AssetField } from '../../csvFormat/assetFields.js';
 import { createAliasLookup, listAliases, type Alias } from '../aliases.js';
 
 export type HeaderAlias = Alias<AssetField | 'ignore'>;
+export type FieldLookup = (header: string) => HeaderAlias['target'] | undefined;
 
 /**
  * The headers of Snipe-IT, Shelf, Homebox ("HB.") and common spreadsheets. When a file has several
@@ -65,8 +66,6 @@ export const HEADER_ALIASES = listAliases(ASSET_FIELDS, {
 });
 
 /** `overrides` come from --map. */
-export function createFieldLookup(
-  overrides: HeaderAlias[],
-): (header: string) => HeaderAlias['target'] | undefined {
+export function createFieldLookup(overrides: HeaderAlias[]): FieldLookup {
   return createAliasLookup([...HEADER_ALIASES, ...overrides]);
 }

@@ -29,13 +29,17 @@ export function mapColumns(table: Table, overrides: HeaderAlias[]): MappedColumn
       columns.push({ index, header, field });
     }
   }
+  return columns.toSorted((first, second) => first.index - second.index);
+}
 
-  if (!columns.some(column => column.field === 'code')) {
+export function getCodeColumn(table: Table, columns: MappedColumn[]): MappedColumn {
+  const codeColumn = columns.find(column => column.field === 'code');
+  if (!codeColumn) {
     throw new CommandError(
       `No column holds the asset code. Name it with --map "HEADER=code". ${describeHeaders(table)}`,
     );
   }
-  return columns.toSorted((first, second) => first.index - second.index);
+  return codeColumn;
 }
 
 /** Resolves a header that the option `optionName` refers to. */

@@ -52,7 +52,7 @@ async function* formatChunks(rows: AsyncIterable<ParsedRow>): AsyncIterable<stri
 /** Runs in the database, because a set of all codes would grow with the file. */
 export async function findDuplicateCodes(
   client: pg.Client,
-  columns: MappedColumn[],
+  { header }: MappedColumn,
 ): Promise<Problem[]> {
   const { rows } = await client.query<{ code: string; rowNumber: number; firstRowNumber: number }>(
     `SELECT code, row_number AS "rowNumber", first_row_number AS "firstRowNumber"
@@ -67,7 +67,6 @@ export async function findDuplicateCodes(
     [MAX_PROBLEM_COUNT],
   );
 
-  const header = columns.find(column => column.field === 'code')?.header ?? 'code';
   return rows.map(({ code, rowNumber, firstRowNumber }) => ({
     rowNumber,
     cell: { header, value: code },

@@ -1,7 +1,8 @@
 import { statSync } from 'node:fs';
 import path from 'node:path';
 import { CommandError } from '../../cli/CommandError.js';
-import { createFieldLookup } from '../columns/headerAliases.js';
+import { createFieldLookup, type FieldLookup } from '../columns/headerAliases.js';
+import { HEADER_SEARCH_ROW_COUNT } from '../limits.js';
 import type { ImportOptions } from '../options.js';
 import { openCsvSheets } from './csvSheets.js';
 import type { Sheet } from './Sheet.js';
@@ -10,10 +11,10 @@ import { openXlsxSheets } from './xlsxSheets.js';
 
 const UNSUPPORTED_EXTENSIONS = ['.xls', '.xlsb', '.xlsm', '.ods', '.numbers'];
 
+/** A row that may be the header, with the fields that it names. */
 interface Candidate {
   table: Table;
-  hasCodeColumn: boolean;
-  fieldCount: number;
+  fields: Set<string>;
 }
 
 /** Finds the header: of all leading rows of all sheets, the one that names the most fields. */
@@ -21,19 +22,18 @@ export async function openTable(filePath: string, options: ImportOptions): Promi
   const extension = path.extname(filePath).toLowerCase();
   assertSupportedFile(filePath, extension);
 
-  const isWorkbook = extension === '.xlsx';
-  const sheets = isWorkbook
-    ? await openXlsxSheets(filePath, options.sheet)
-    : await openCsvSheets(filePath, options.encoding);
+  const findField = createFieldLookup(options.map ?? []);
+  const sheets =
+    extension === '.xlsx'
+      ? selectAssetSheet(await openXlsxSheets(filePath, options.sheet), findField)
+      : await openCsvSheets(filePath, options.encoding);
 
-  const candidates = sheets.flatMap(sheet => listCandidates(sheet, options));
-  if (isWorkbook) {
-    assertOneAssetSheet(candidates);
-  }
-
+  const candidates = sheets.flatMap(sheet => listCandidates(sheet, findField));
   const [bestCandidate] = candidates.toSorted(compareCandidates);
   if (!bestCandidate) {
-    throw new CommandError('The file is empty: it has no header row.');
+    throw new CommandError(
+      `The file has no header: its first ${HEADER_SEARCH_ROW_COUNT} rows are empty.`,
+    );
   }
   return bestCandidate.table;
 }
@@ -48,32 +48,34 @@ function assertSupportedFile(filePath: string, extension: string): void {
   }
 }
 
-function listCandidates(sheet: Sheet, options: ImportOptions): Candidate[] {
-  const findField = createFieldLookup(options.map ?? []);
-  const headerRows = sheet.leadingRows.filter(row => hasContent(row.cells));
+/** Keeps the one worksheet that has a code column, or all of them when none has. */
+function selectAssetSheet(sheets: Sheet[], findField: FieldLookup): Sheet[] {
+  const assetSheets = sheets.filter(sheet =>
+    listCandidates(sheet, findField).some(candidate => candidate.fields.has('code')),
+  );
 
-  return headerRows.map(row => {
+  if (assetSheets.length > 1) {
+    const descriptions = assetSheets.map(sheet => sheet.description).join(' and ');
+    throw new CommandError(
+      `The workbook has a code column in ${descriptions}. Choose one with --sheet.`,
+    );
+  }
+  return assetSheets.length === 1 ? assetSheets : sheets;
+}
+
+function listCandidates(sheet: Sheet, findField: FieldLookup): Candidate[] {
+  const rows = sheet.leadingRows.filter(row => hasContent(row.cells));
+
+  return rows.map(row => {
     const table = createTable(sheet, row);
-    const fields = new Set(table.headers.flatMap(header => findField(header) ?? []));
-    return { table, hasCodeColumn: fields.has('code'), fieldCount: fields.size };
+    return { table, fields: new Set(table.headers.flatMap(header => findField(header) ?? [])) };
   });
 }
 
 /** Sorts the best first. Width breaks ties, because a wrong delimiter leaves a row unsplit. */
 function compareCandidates(first: Candidate, second: Candidate): number {
   return (
-    second.fieldCount - first.fieldCount || second.table.headers.length - first.table.headers.length
+    second.fields.size - first.fields.size ||
+    second.table.headers.length - first.table.headers.length
   );
-}
-
-function assertOneAssetSheet(candidates: Candidate[]): void {
-  const descriptions = new Set(
-    candidates.filter(candidate => candidate.hasCodeColumn).map(({ table }) => table.description),
-  );
-
-  if (descriptions.size > 1) {
-    throw new CommandError(
-      `The workbook has a code column in ${[...descriptions].join(' and ')}. Choose one with --sheet.`,
-    );
-  }
 }

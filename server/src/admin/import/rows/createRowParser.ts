@@ -8,7 +8,7 @@ import { InvalidCellError } from '../cells/InvalidCellError.js';
 import { compileBarcodeTemplate } from '../columns/barcodeTemplate.js';
 import type { Problem } from '../problems.js';
 import type { Cell, Row } from '../readers/Sheet.js';
-import { hasContent, type Table } from '../readers/Table.js';
+import type { Table } from '../readers/Table.js';
 
 export interface ParsedRow {
   rowNumber: number;
@@ -36,7 +36,7 @@ export function createRowParser(
     const row: ParsedRow = { rowNumber, values: {}, barcodes: [], problems: [] };
 
     // A missing or unquoted delimiter moves every later value into the wrong column.
-    if (cells.length < minCellCount || hasContent(cells.slice(headerCount))) {
+    if (cells.length < minCellCount || cells.length > headerCount) {
       const reason = `has ${formatCount(cells.length, 'cell')}, but the header has ${headerCount}.`;
       return { ...row, problems: [{ rowNumber, reason }] };
     }

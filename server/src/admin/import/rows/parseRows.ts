@@ -1,5 +1,6 @@
 import { formatCount } from '../../cli/output.js';
 import type { Column } from '../cells/createCellParser.js';
+import { getCodeColumn } from '../columns/mapColumns.js';
 import { MAX_PROBLEM_COUNT } from '../limits.js';
 import type { ImportOptions } from '../options.js';
 import type { Problem } from '../problems.js';
@@ -24,6 +25,7 @@ export function parseRows(
   options: ImportOptions,
   logProgress: ProgressLogger,
 ): ParseResult {
+  const codeColumn = getCodeColumn(table, columns);
   const parseRow = createRowParser(table, columns, options.barcodeTemplate ?? []);
   const problems: Problem[] = [];
   const skippedRowCounts = new Map<SkippedRowKind, number>();
@@ -47,7 +49,7 @@ export function parseRows(
         logProgress(`Checked ${formatCount(row.rowNumber, 'row')}`);
       }
 
-      const skippedKind = findSkippedRowKind(row.cells, table.headers);
+      const skippedKind = findSkippedRowKind(row.cells, table.headers, codeColumn.index);
       if (skippedKind) {
         skippedRowCounts.set(skippedKind, (skippedRowCounts.get(skippedKind) ?? 0) + 1);
         continue;
