@@ -12,6 +12,8 @@ import type { DetailKind } from './AssetRowDetail';
 
 /** Rows stay mounted for this many screen heights, centred on the visible one. */
 const WINDOW_SIZE = 7;
+/** The next page is requested this many screen heights before the end of the list. */
+const END_REACHED_THRESHOLD = 2;
 
 export interface AssetListItem {
   asset: Asset;
@@ -61,10 +63,12 @@ export function SelectableAssetList({
 
   return (
     <FlatList
+      testID="asset-list"
       data={items}
       keyExtractor={item => item.asset.assetId}
       renderItem={({ item }) => renderItem(item)}
       windowSize={WINDOW_SIZE}
+      onEndReachedThreshold={END_REACHED_THRESHOLD}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

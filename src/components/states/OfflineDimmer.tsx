@@ -9,7 +9,7 @@ export function OfflineDimmer({ style = styles.fill, children }: ViewProps): Rea
 
   // Not collapsable: a change of opacity would otherwise re-parent the native scroll view.
   return (
-    <View collapsable={false} style={[style, !isOnline && styles.dimmed]}>
+    <View testID="offline-dimmer" collapsable={false} style={[style, !isOnline && styles.dimmed]}>
       {children}
     </View>
   );
