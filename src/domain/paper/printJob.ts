@@ -20,6 +20,7 @@ interface PrintOptions {
 export interface PrintJob extends PrintOptions {
   /** One per asset whose code the design can encode. */
   printableContents: LabelContent[];
+  skippedAssetCount: number;
   /** Includes copies. */
   labelCount: number;
   /** Null when the design is larger than the paper's cells. */
@@ -34,6 +35,7 @@ export function createPrintJob(contents: LabelContent[], options: PrintOptions):
   return {
     ...options,
     printableContents,
+    skippedAssetCount: contents.length - printableContents.length,
     labelCount,
     pageLayout: fitsPaper(design, paper)
       ? createPageLayout({ paper, labelSize: design, labelCount, startIndex, sheetOffset })

@@ -14,14 +14,24 @@ interface Props {
   job: PrintJob;
 }
 
-function describeJob({ labelCount, pageLayout, paper }: PrintJob): string | null {
+function describeJob({
+  labelCount,
+  skippedAssetCount,
+  pageLayout,
+  paper,
+}: PrintJob): string | null {
   if (!pageLayout) {
     return `Too large to print on ${paper.name}`;
   }
-  if (labelCount <= 1) {
+  if (labelCount + skippedAssetCount === 1) {
     return null;
   }
-  return `${formatCount(labelCount, 'label')} on ${formatCount(pageLayout.pageCount, 'page')}`;
+
+  const output = `${formatCount(labelCount, 'label')} on ${formatCount(pageLayout.pageCount, 'page')}`;
+  if (skippedAssetCount === 0) {
+    return output;
+  }
+  return `${output} · ${formatCount(skippedAssetCount, 'asset')} skipped`;
 }
 
 /** Owns the export's state, so that a progress update does not re-render the whole screen. */

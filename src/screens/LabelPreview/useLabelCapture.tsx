@@ -41,7 +41,13 @@ function CaptureSurface({ request }: { request: CaptureRequest }): ReactElement 
   const height = request.options.heightPx / PixelRatio.get();
 
   return (
-    <View ref={viewRef} aria-hidden collapsable={false} style={[styles.surface, { width, height }]}>
+    <View
+      ref={viewRef}
+      testID="capture-surface"
+      aria-hidden
+      collapsable={false}
+      style={[styles.surface, { width, height }]}
+    >
       <LabelSvg layout={request.layout} />
     </View>
   );
