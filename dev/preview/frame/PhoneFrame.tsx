@@ -18,7 +18,7 @@ export function PhoneFrame(): ReactElement {
   const scale = Math.min(1, windowHeight / FULL_SCALE_WINDOW_HEIGHT);
 
   return (
-    <div className="phone" style={{ scale }}>
+    <div className="phone" style={{ transform: `scale(${scale})` }}>
       <iframe title="Tagbeam" src="/app.html" {...SCREEN_SIZE} />
       <div className="phone-status-bar" aria-hidden>
         <span>9:41</span>

@@ -10,15 +10,17 @@ function handleFileChange({ target }: ChangeEvent<HTMLInputElement>): void {
   const file = target.files?.[0];
   if (file) {
     simulator.setState({ cameraImageUrl: URL.createObjectURL(file) });
+    target.form?.requestSubmit();
   }
 
   // Without this, choosing the same file again fires no event.
   target.value = '';
 }
 
+/** A dialog form, so that a choice also closes the sheet that contains it. */
 export function CameraImagePicker(): ReactElement {
   return (
-    <div className="chips" role="group" aria-label="Sample labels">
+    <form method="dialog" className="chips">
       {sampleLabels.map(label => (
         <button
           key={label.title}
@@ -33,6 +35,6 @@ export function CameraImagePicker(): ReactElement {
         Choose an image…
         <input type="file" accept="image/png, image/jpeg, image/webp" onChange={handleFileChange} />
       </label>
-    </div>
+    </form>
   );
 }

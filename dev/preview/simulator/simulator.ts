@@ -41,8 +41,10 @@ function createSimulator(): Simulator {
   };
 }
 
+export const isFramed = window.frameElement !== null;
+
 // The control panel and the app in its iframe share the outer window's instance.
-const outerWindow = window.frameElement ? window.parent : window;
+const outerWindow = isFramed ? window.parent : window;
 outerWindow.simulator ??= createSimulator();
 
 export const { simulator } = outerWindow;

@@ -1,4 +1,5 @@
 import type { ViewCapture } from '../../../src/services/device/ViewCapture';
+import { createCanvasContext } from '../createCanvasContext';
 
 const MIME_TYPES = { png: 'image/png', jpg: 'image/jpeg' };
 
@@ -47,20 +48,10 @@ export const viewCapture: ViewCapture = {
       throw new Error('view must contain an <svg> element');
     }
 
-    const canvas = Object.assign(document.createElement('canvas'), {
-      width: widthPx,
-      height: heightPx,
-    });
-    const context = canvas.getContext('2d');
-    if (!context) {
-      throw new Error(`Cannot create a canvas of ${widthPx} × ${heightPx} px`);
-    }
-
-    context.fillStyle = 'white';
-    context.fillRect(0, 0, widthPx, heightPx);
+    const context = createCanvasContext(widthPx, heightPx);
     await drawShapes(context, svg);
     drawText(context, svg);
 
-    return canvas.toDataURL(MIME_TYPES[format]).replace(/^data:.*?,/, '');
+    return context.canvas.toDataURL(MIME_TYPES[format]).replace(/^data:.*?,/, '');
   },
 };

@@ -1,12 +1,11 @@
 import './camera.css';
 
 import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
-import { createPortal } from 'react-dom';
 
 import type { CameraViewProps } from '../../../../src/services/device/Camera';
-import { CameraImagePicker } from '../../simulator/CameraImagePicker';
-import { simulator, useSimulatorState } from '../../simulator/simulator';
+import { isFramed, simulator, useSimulatorState } from '../../simulator/simulator';
 import { decodeFrame } from './decodeFrame';
+import { SampleLabelButton } from './SampleLabelButton';
 import { useWebcam } from './webcam';
 
 const FRAME_INTERVAL_MS = 200;
@@ -59,15 +58,7 @@ export function CameraView({
     <div className="camera" data-torch={isTorchOn}>
       <video ref={videoRef} aria-hidden autoPlay muted playsInline />
       {cameraImageUrl && <img ref={imageRef} src={cameraImageUrl} alt="In front of the camera" />}
-      {needsImage &&
-        // The portal puts the picker above the overlay that the app draws on the camera.
-        createPortal(
-          <aside className="controls camera-picker">
-            <p>No webcam. Try a sample label:</p>
-            <CameraImagePicker />
-          </aside>,
-          document.body,
-        )}
+      {needsImage && !isFramed && <SampleLabelButton />}
     </div>
   );
 }

@@ -22,27 +22,16 @@
   }
 }
 
+/* The centre of the app's viewfinder. */
 .camera img,
-.camera-picker {
+.sample-label-button {
   position: absolute;
-  top: 50%;
+  top: 43%;
   left: 50%;
   translate: -50% -50%;
 }
 
-.camera-picker {
-  display: grid;
-  gap: 8px;
-  width: 270px;
-  color-scheme: light;
-  text-align: center;
-
-  .chips {
-    justify-content: center;
-    gap: 4px;
-  }
-
-  .chip {
-    padding: 5px 9px;
-  }
+.sample-label-button .chip {
+  padding: 13px 16px;
+  white-space: nowrap;
 }
