@@ -6,7 +6,7 @@ import { usePalette } from '../context/ThemeContext';
 import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { radii, shadows } from '../theme/metrics';
 import { palettes } from '../theme/palette';
-import { CAMERA_TAB_BAR_STYLE, getTabBarMargin, TAB_BAR_HEIGHT } from '../theme/tabBar';
+import { getTabBarMargin, TAB_BAR_HEIGHT, TAB_BAR_STYLES } from '../theme/tabBar';
 import { TabButton } from './TabButton';
 
 export function FloatingTabBar({
@@ -18,14 +18,13 @@ export function FloatingTabBar({
   const themePalette = usePalette();
   const isKeyboardVisible = useIsKeyboardVisible();
 
-  if (isKeyboardVisible) {
+  const focusedRoute = state.routes[state.index];
+  const tabBarStyle = focusedRoute && descriptors[focusedRoute.key]?.options.tabBarStyle;
+  const palette = tabBarStyle === TAB_BAR_STYLES.dark ? palettes.dark : themePalette;
+
+  if (isKeyboardVisible || tabBarStyle === TAB_BAR_STYLES.hidden) {
     return null;
   }
-
-  const focusedRoute = state.routes[state.index];
-  const focusedOptions = focusedRoute && descriptors[focusedRoute.key]?.options;
-  const isOverCamera = focusedOptions?.tabBarStyle === CAMERA_TAB_BAR_STYLE;
-  const palette = isOverCamera ? palettes.dark : themePalette;
 
   function selectTab(route: { key: string; name: string }): void {
     // `useScrollToTop` listens for this event.

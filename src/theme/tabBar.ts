@@ -5,8 +5,12 @@ import { palettes } from './palette';
 
 export const TAB_BAR_HEIGHT = 62;
 
-/** A screen that sets this as its `tabBarStyle` option gets the dark tab bar in both themes. */
-export const CAMERA_TAB_BAR_STYLE = { backgroundColor: palettes.dark.card };
+/** The values of the `tabBarStyle` option that the floating tab bar recognises. */
+export const TAB_BAR_STYLES = {
+  themed: undefined,
+  dark: { backgroundColor: palettes.dark.card },
+  hidden: { display: 'none' },
+} as const;
 
 /** Android's inset can hold navigation buttons; the upper part of the iOS inset is empty. */
 export function getTabBarMargin(bottomInset: number): number {

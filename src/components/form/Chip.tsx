@@ -38,7 +38,7 @@ const createStyles = (palette: Palette) =>
       minHeight: MIN_TOUCH_SIZE - 2 * spacing.xs,
       alignItems: 'center',
       justifyContent: 'center',
-      paddingHorizontal: spacing.md,
+      paddingHorizontal: 10,
       paddingVertical: spacing.xs,
       borderRadius: radii.pill,
       borderWidth: 1,

@@ -1,15 +1,19 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useBottomInset } from '../../hooks/useBottomInset';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { contentColumn, spacing } from '../../theme/metrics';
 import type { Palette } from '../../theme/palette';
 
-/** Holds a stacked screen's main action below its scrolling content. */
+/** Holds the main action, below the scrolling content, of a screen without a tab bar. */
 export function ScreenFooter({ children }: PropsWithChildren): ReactElement {
   const styles = useThemedStyles(createStyles);
-  const paddingBottom = Math.max(useBottomInset(), spacing.md);
+  const { bottom } = useSafeAreaInsets();
+  const paddingBottom = useIsKeyboardVisible()
+    ? spacing.md
+    : Math.max(bottom + spacing.xs, spacing.md);
 
   return (
     <View style={[styles.footer, { paddingBottom }]}>

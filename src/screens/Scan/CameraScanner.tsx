@@ -1,5 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useLayoutEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { HeaderBar } from '../../components/header/HeaderBar';
@@ -7,11 +6,10 @@ import { HeaderButton } from '../../components/header/HeaderButton';
 import { OfflineBanner } from '../../components/states/OfflineBanner';
 import { BottomSpacer } from '../../components/ui/BottomSpacer';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useTabBarStyle } from '../../hooks/useTabBarStyle';
 import type { CameraFailure } from '../../services/device/Camera';
 import { contentColumn, spacing } from '../../theme/metrics';
 import { fixedColors } from '../../theme/palette';
-import { CAMERA_TAB_BAR_STYLE } from '../../theme/tabBar';
-import type { TabScreenProps } from '../../types/navigation';
 import { CameraFeed } from './CameraFeed';
 import { CollectionBar } from './CollectionBar';
 import { ModeSwitch } from './ModeSwitch';
@@ -37,7 +35,7 @@ export function CameraScanner({
   const isOnline = useIsOnline();
   const [{ hasTorch }, setCapabilities] = useState({ hasTorch: false });
   const [isTorchOn, setIsTorchOn] = useState(false);
-  useDarkTabBar();
+  useTabBarStyle('dark');
 
   function getStatus(): ViewfinderStatus {
     if (!hasPermission) {
@@ -86,15 +84,6 @@ export function CameraScanner({
       <OutcomeSheet lookup={lookup} />
     </View>
   );
-}
-
-function useDarkTabBar(): void {
-  const navigation = useNavigation<TabScreenProps<'Scan'>['navigation']>();
-
-  useLayoutEffect(() => {
-    navigation.setOptions({ tabBarStyle: CAMERA_TAB_BAR_STYLE });
-    return () => navigation.setOptions({ tabBarStyle: undefined });
-  }, [navigation]);
 }
 
 const styles = StyleSheet.create({

@@ -35,5 +35,5 @@ export function FieldChips(): ReactElement {
 const styles = StyleSheet.create({
   // A scroll view flexes by default, and would share the height with the results.
   scrollView: { ...contentColumn, flexGrow: 0, flexShrink: 0, marginTop: 6 },
-  chips: { gap: 6, paddingHorizontal: spacing.lg },
+  chips: { gap: spacing.xs, paddingHorizontal: spacing.lg },
 });

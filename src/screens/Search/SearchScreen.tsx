@@ -9,6 +9,7 @@ import { Screen } from '../../components/ui/Screen';
 import { useSettings } from '../../context/SettingsContext';
 import { isSearchable } from '../../domain/search';
 import { useAssetSelection } from '../../hooks/useAssetSelection';
+import { useTabBarStyle } from '../../hooks/useTabBarStyle';
 import type { TabScreenProps } from '../../types/navigation';
 import { FieldChips } from './FieldChips';
 import { SearchHint } from './SearchHint';
@@ -26,6 +27,7 @@ export function SearchScreen({ route }: TabScreenProps<'Search'>): ReactElement 
   const term = useDebouncedValue(text.trim(), DEBOUNCE_MS);
   const search = useAssetSearch(term, field);
   const assets = search.data?.items.map(item => item.asset) ?? [];
+  useTabBarStyle(selection.isSelecting ? 'hidden' : 'themed');
 
   const selectionButton = <SelectionButton selection={selection} hasRows={assets.length > 0} />;
   return (
