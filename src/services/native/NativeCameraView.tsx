@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useEffectEvent } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import {
   Camera as VisionCamera,
@@ -41,6 +41,7 @@ export function NativeCameraView({
   onFailure,
 }: CameraViewProps): ReactElement | null {
   const device = useCameraDevice('back', Platform.OS === 'ios' ? IOS_DEVICE_FILTER : undefined);
+  const [isRunning, setIsRunning] = useState(false);
 
   const codeScanner = useCodeScanner({
     codeTypes: CODE_TYPES,
@@ -71,17 +72,22 @@ export function NativeCameraView({
     return null;
   }
 
+  // Android drops a torch request that it receives before the session is running.
+  const canUseTorch = device.hasTorch && isActive && isRunning;
+
   return (
     <VisionCamera
       style={StyleSheet.absoluteFill}
       device={device}
       zoom={device.neutralZoom}
       isActive={isActive}
-      torch={isActive && isTorchOn && device.hasTorch ? 'on' : 'off'}
+      torch={isTorchOn && canUseTorch ? 'on' : 'off'}
       codeScanner={codeScanner}
       // The default SurfaceView ignores the opacity and clipping of screen transitions.
       androidPreviewViewType="texture-view"
       onInitialized={() => onReady({ hasTorch: device.hasTorch })}
+      onStarted={() => setIsRunning(true)}
+      onStopped={() => setIsRunning(false)}
       onError={handleError}
     />
   );

@@ -93,12 +93,28 @@ describe('torch', () => {
     'is $expected when switched on with isActive = $isActive and hasTorch = $hasTorch',
     ({ isActive, hasTorch, expected }) => {
       jest.mocked(useCameraDevice).mockReturnValue({ ...backCamera, hasTorch });
-
       render(<NativeCameraView {...props} isTorchOn isActive={isActive} />);
+
+      act(() => getLibraryProps().onStarted());
 
       expect(getLibraryProps().torch).toBe(expected);
     },
   );
+
+  it('is off until the session has started', () => {
+    render(<NativeCameraView {...props} isTorchOn />);
+
+    expect(getLibraryProps().torch).toBe('off');
+  });
+
+  it('is off after the session has stopped', () => {
+    render(<NativeCameraView {...props} isTorchOn />);
+    act(() => getLibraryProps().onStarted());
+
+    act(() => getLibraryProps().onStopped());
+
+    expect(getLibraryProps().torch).toBe('off');
+  });
 });
 
 describe('failures', () => {
