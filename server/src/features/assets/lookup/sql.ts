@@ -3,19 +3,22 @@ import { MAX_ITEM_COUNT } from '../schemas.js';
 
 // Both statements take $1 = organisation id and $2 = array of candidate values.
 
+// The subquery hides the array's length, so PostgreSQL reuses one plan. Planning these statements
+// takes longer than running them.
 const CANDIDATES_SQL = `
   candidates AS MATERIALIZED (
-    SELECT value, normalise_search_text(value) AS value_lc FROM unnest($2::text[]) AS value
+    SELECT value, normalise_search_text(value) AS value_lc
+    FROM unnest((SELECT $2::text[])) AS value
   )`;
 
-// MATERIALIZED hides the LIMIT from the planner, which would otherwise expect an early match and
-// scan the table instead of the GIN index.
+// MATERIALIZED leaves the GIN index as the planner's only choice. Shown the LIMIT or org_id, it
+// may also scan the whole organisation.
 function buildBarcodeMatchSql(valuesSql: string): string {
   return `(
     WITH barcode_matches AS MATERIALIZED (
-      SELECT * FROM assets WHERE org_id = $1 AND barcode_values && ${valuesSql}
+      SELECT * FROM assets WHERE barcode_values && ARRAY(SELECT ${valuesSql} FROM candidates)
     )
-    SELECT * FROM barcode_matches LIMIT ${MAX_ITEM_COUNT}
+    SELECT * FROM barcode_matches WHERE org_id = $1 LIMIT ${MAX_ITEM_COUNT}
   )`;
 }
 
@@ -34,7 +37,7 @@ function buildColumnMatchSql(column: string, filter = 'true'): string {
 export const FIND_EXACT_MATCHES_SQL = `
   WITH ${CANDIDATES_SQL},
     by_code AS ${buildColumnMatchSql('code_lc', 'code = value')},
-    by_barcode AS ${buildBarcodeMatchSql('$2')},
+    by_barcode AS ${buildBarcodeMatchSql('value')},
     by_serial AS ${buildColumnMatchSql('serial_lc', 'serial_number = value')}
   SELECT ${ASSET_COLUMNS_SQL}
   FROM (
@@ -50,8 +53,7 @@ export const FIND_EXACT_MATCHES_SQL = `
   LIMIT ${MAX_ITEM_COUNT}`;
 
 // Barcodes have no normalised column, so each candidate is tried in both letter cases.
-const BARCODE_CASES_SQL =
-  'ARRAY(SELECT unnest(ARRAY[value, upper(value), lower(value)]) FROM candidates)';
+const BARCODE_CASES_SQL = 'unnest(ARRAY[value, upper(value), lower(value)])';
 
 export const FIND_SUGGESTIONS_SQL = `
   WITH ${CANDIDATES_SQL}
