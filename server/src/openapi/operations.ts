@@ -31,12 +31,7 @@ export const OPERATIONS: RouteConfig[] = [
     },
     responses: {
       200: describeJson('A token that is valid for 1 hour, and the profile', signInResponseSchema),
-      ...describeErrors(
-        'invalid_request',
-        'invalid_credentials',
-        'account_disabled',
-        'rate_limited',
-      ),
+      ...describeErrors('invalid_credentials', 'account_disabled', 'rate_limited'),
     },
   },
   {
@@ -81,7 +76,7 @@ export const OPERATIONS: RouteConfig[] = [
     request: { query: statsQuerySchema },
     responses: {
       200: describeJson('The counts', statsSchema),
-      ...describeErrors('invalid_request', ...TOKEN_ERROR_CODES),
+      ...describeErrors(...TOKEN_ERROR_CODES),
     },
   },
   {
@@ -98,7 +93,7 @@ export const OPERATIONS: RouteConfig[] = [
         'RecentAssetsResponse for `recent`, otherwise SearchResponse',
         z.union([searchResponseSchema, recentAssetsResponseSchema]),
       ),
-      ...describeErrors('invalid_request', ...TOKEN_ERROR_CODES),
+      ...describeErrors(...TOKEN_ERROR_CODES),
     },
   },
   {
@@ -110,7 +105,7 @@ export const OPERATIONS: RouteConfig[] = [
     request: { query: lookupQuerySchema },
     responses: {
       200: describeJson('At most 50 matches or suggestions', lookupResponseSchema),
-      ...describeErrors('invalid_request', ...TOKEN_ERROR_CODES),
+      ...describeErrors(...TOKEN_ERROR_CODES),
     },
   },
   {
@@ -124,7 +119,7 @@ export const OPERATIONS: RouteConfig[] = [
     request: { query: listQuerySchema },
     responses: {
       200: describeJson('A page of at most 50 assets', assetListResponseSchema),
-      ...describeErrors('invalid_request', ...TOKEN_ERROR_CODES),
+      ...describeErrors(...TOKEN_ERROR_CODES),
     },
   },
   {
