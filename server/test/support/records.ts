@@ -40,3 +40,11 @@ export function insertAsset(pool, orgId, columns = {}) {
     ...columns,
   });
 }
+
+/** Columns for `assetCount` assets with the codes A-001, A-002 and so on. */
+export function buildNumberedAssets(assetCount, columns = {}) {
+  return Array.from({ length: assetCount }, (_, index) => ({
+    code: `A-${String(index + 1).padStart(3, '0')}`,
+    ...columns,
+  }));
+}

@@ -1,0 +1,37 @@
+import { beforeEach, expect, it, vi } from 'vitest';
+import { hashPassword, verifyPassword } from '../../../src/features/auth/passwords.js';
+import { createPasswordVerifier } from '../../../src/features/auth/passwordVerifier.js';
+
+vi.mock('../../../src/features/auth/passwords.js');
+
+beforeEach(() => {
+  vi.resetAllMocks();
+});
+
+function startVerifications(verify, verificationCount) {
+  vi.mocked(verifyPassword).mockReturnValue(new Promise(() => {}));
+  for (let index = 0; index < verificationCount; index += 1) {
+    verify('hash', 'password');
+  }
+  return new Promise(setImmediate);
+}
+
+it('computes a hash for an unknown account too', async () => {
+  const isCorrect = await createPasswordVerifier()(undefined, 'password');
+
+  expect(isCorrect).toBe(false);
+  expect(hashPassword).toHaveBeenCalledExactlyOnceWith('password');
+});
+
+it('computes one hash at a time', async () => {
+  await startVerifications(createPasswordVerifier(), 3);
+
+  expect(verifyPassword).toHaveBeenCalledOnce();
+});
+
+it('refuses a verification when 100 are already waiting', async () => {
+  const verify = createPasswordVerifier();
+  await startVerifications(verify, 101);
+
+  await expect(verify('hash', 'password')).rejects.toMatchObject({ code: 'service_unavailable' });
+});
