@@ -87,7 +87,7 @@ export function PaperCard(props: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm, paddingVertical: spacing.sm },
+  card: { gap: 10, paddingTop: 10, paddingBottom: spacing.md },
   paperRow: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',

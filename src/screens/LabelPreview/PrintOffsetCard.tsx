@@ -10,7 +10,7 @@ const OFFSET_RANGE_MM = { min: -5, max: 5, step: 0.5 };
 function formatOffset(offsetMm: number): string {
   const distance = `${Math.abs(offsetMm).toFixed(1)} mm`;
   if (offsetMm === 0) {
-    return distance;
+    return `±${distance}`;
   }
   return offsetMm > 0 ? `+${distance}` : `−${distance}`;
 }

@@ -12,7 +12,7 @@ export function StartCellCard(props: SheetDiagramProps): ReactElement {
   return (
     <TitledCard title="First sheet">
       <ThemedText variant="caption" color="textMuted">
-        Using a part-used sheet? Tap its first free label.
+        Some labels already used? Tap the first free one.
       </ThemedText>
       <SheetDiagram {...props} />
       <Stepper

@@ -5,7 +5,9 @@ import { LabelBackdrop } from '../../components/labels/LabelBackdrop';
 import { LabelImage } from '../../components/labels/LabelImage';
 import type { LabelLayout } from '../../domain/labels/labelLayout';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
+import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { spacing } from '../../theme/metrics';
+import type { Palette } from '../../theme/palette';
 
 const WINDOW_HEIGHT_SHARE = 0.135;
 
@@ -17,6 +19,7 @@ interface Props {
 }
 
 export function LivePreview({ layout }: Props): ReactElement | null {
+  const styles = useThemedStyles(createStyles);
   const { height: windowHeight } = useWindowDimensions();
   const isKeyboardVisible = useIsKeyboardVisible();
   if (isKeyboardVisible && windowHeight < MIN_WINDOW_HEIGHT_WITH_KEYBOARD) {
@@ -31,6 +34,11 @@ export function LivePreview({ layout }: Props): ReactElement | null {
   );
 }
 
-const styles = StyleSheet.create({
-  backdrop: { paddingHorizontal: spacing.lg },
-});
+const createStyles = (palette: Palette) =>
+  StyleSheet.create({
+    backdrop: {
+      paddingHorizontal: spacing.lg,
+      borderBottomWidth: 1,
+      borderBottomColor: palette.outline,
+    },
+  });
