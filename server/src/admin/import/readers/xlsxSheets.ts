@@ -8,6 +8,7 @@ import {
   MAX_UNCOMPRESSED_WORKBOOK_MEGABYTES,
   MAX_WORKBOOK_MEGABYTES,
 } from '../limits.js';
+import { preserveDisplayedText } from './preserveDisplayedText.js';
 import type { Cell, Sheet } from './Sheet.js';
 
 const MEGABYTE = 1024 * 1024;
@@ -42,7 +43,7 @@ async function readWorkbook(filePath: string): Promise<Worksheet[]> {
   }
 
   try {
-    return await readExcelFile(archive);
+    return await readExcelFile(preserveDisplayedText(archive));
   } catch (error) {
     throw createFormatError(error);
   }

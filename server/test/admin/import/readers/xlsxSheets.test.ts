@@ -1,4 +1,4 @@
-import { zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { describe, expect, it } from 'vitest';
 import writeExcelFile from 'write-excel-file/node';
 import { setUpCli } from '../../support/cli.js';
@@ -6,6 +6,7 @@ import { setUpCli } from '../../support/cli.js';
 const { importFile } = await setUpCli();
 
 const MEGABYTE = 1024 * 1024;
+const SHEET_PATH = 'xl/worksheets/sheet1.xml';
 
 async function importWorkbook(rowsBySheetName, options = []) {
   const sheets = Object.entries(rowsBySheetName).map(([sheet, data]) => ({
@@ -44,6 +45,38 @@ describe('cells', () => {
     const { stderr } = await importColumn('serial', [8.93901e18]);
 
     expect(stderr).toContain('Row 2, column "serial": "8.93901E+18" was damaged by a spreadsheet');
+  });
+
+  it.each([
+    ['00000', '00042'],
+    ['"IT-"0000', 'IT-0042'],
+  ])('reads the number 42 in the format %s as the code %s', async (format, expectedCode) => {
+    const { assets } = await importWorkbook({ Assets: [['code'], [{ value: 42, format }]] });
+
+    expect(assets).toMatchObject([{ code: expectedCode }]);
+  });
+
+  it('reports a formula error instead of reading it as an empty cell', async () => {
+    // The library cannot write an error cell, so one replaces a number cell in the sheet's XML.
+    const entries = unzipSync(
+      await writeExcelFile([
+        ['code', 'location'],
+        ['A-1', 0],
+      ]).toBuffer(),
+    );
+    const sheetXml = strFromU8(entries[SHEET_PATH]).replace(
+      /<c r="B2".*?<\/c>/,
+      '<c r="B2" t="e"><v>#N/A</v></c>',
+    );
+
+    const { stderr } = await importFile(
+      'assets.xlsx',
+      zipSync({ ...entries, [SHEET_PATH]: strToU8(sheetXml) }),
+    );
+
+    expect(stderr).toContain(
+      'Row 2, column "location": "#N/A" is the error of a spreadsheet formula.',
+    );
   });
 
   it('counts empty rows in row numbers', async () => {
@@ -100,10 +133,7 @@ describe('refused files', () => {
   });
 
   it('refuses a workbook that is over 50 MB when uncompressed', async () => {
-    const archive = zipSync(
-      { 'xl/worksheets/sheet1.xml': Buffer.alloc(50 * MEGABYTE + 1) },
-      { level: 1 },
-    );
+    const archive = zipSync({ [SHEET_PATH]: Buffer.alloc(50 * MEGABYTE + 1) }, { level: 1 });
 
     const { stderr } = await importFile('assets.xlsx', archive);
 
