@@ -1,9 +1,10 @@
 import { createWriteStream } from 'node:fs';
 import path from 'node:path';
 import type { Command } from 'commander';
-import { runInTransaction, type CliContext } from '../cli/context.js';
+import type { CliContext } from '../cli/context.js';
 import { createOrgOption } from '../cli/options.js';
 import { formatCount, formatExamples, writeLine } from '../cli/output.js';
+import { runInTransaction } from '../cli/runInTransaction.js';
 import { addImportCommand } from '../import/command.js';
 import { getOrgId } from '../organisations/repository.js';
 import { deleteAsset } from './deleteAsset.js';

@@ -1,4 +1,4 @@
-/** A mistake in a command's arguments or input. Its message says how to correct it. */
+/** A failure that the administrator can correct. Its message says how. */
 export class CommandError extends Error {
   override name = 'CommandError';
 }

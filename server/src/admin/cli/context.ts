@@ -1,8 +1,4 @@
 import type { Readable, Writable } from 'node:stream';
-import type pg from 'pg';
-import { runWithClient } from '../../database/client.js';
-import { readDatabaseUrl } from '../../database/databaseUrl.js';
-import { assertMigrated } from '../../database/migrations.js';
 
 /** Everything that a command takes from its process. */
 export interface CliContext {
@@ -12,20 +8,4 @@ export interface CliContext {
   stdin: Readable;
   stdout: Writable;
   stderr: Writable;
-}
-
-/** Runs `callback` in one transaction on the database at DATABASE_URL. */
-export function runInTransaction<Result>(
-  context: CliContext,
-  callback: (client: pg.Client) => Promise<Result>,
-): Promise<Result> {
-  return runWithClient(readDatabaseUrl(context.env), async client => {
-    await assertMigrated(client);
-
-    // After an error runWithClient closes the connection, which rolls the transaction back.
-    await client.query('BEGIN');
-    const result = await callback(client);
-    await client.query('COMMIT');
-    return result;
-  });
 }

@@ -1,7 +1,8 @@
 import path from 'node:path';
 import type { Command } from 'commander';
-import { runInTransaction, type CliContext } from '../cli/context.js';
+import type { CliContext } from '../cli/context.js';
 import { formatExamples, writeLine } from '../cli/output.js';
+import { runInTransaction } from '../cli/runInTransaction.js';
 import { importAssets } from './importAssets.js';
 import { createImportOptions, type ImportOptions } from './options.js';
 import { formatReport } from './report.js';

@@ -1,13 +1,14 @@
 import type { Command } from 'commander';
 import { ORGANISATION_MAX_LENGTHS } from '../../domain/fields.js';
 import { CommandError } from '../cli/CommandError.js';
-import { runInTransaction, type CliContext } from '../cli/context.js';
+import type { CliContext } from '../cli/context.js';
 import {
   createOptionalTextSchema,
   createParser,
   createRequiredTextSchema,
 } from '../cli/options.js';
 import { formatExamples, formatNumber, formatTable, writeLine } from '../cli/output.js';
+import { runInTransaction } from '../cli/runInTransaction.js';
 import {
   createOrganisation,
   listOrganisations,

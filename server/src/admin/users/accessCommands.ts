@@ -1,7 +1,8 @@
 import type { Command } from 'commander';
 import { hashPassword } from '../../features/auth/passwords.js';
-import { runInTransaction, type CliContext } from '../cli/context.js';
+import type { CliContext } from '../cli/context.js';
 import { formatCount, formatExamples, writeLine } from '../cli/output.js';
+import { runInTransaction } from '../cli/runInTransaction.js';
 import { formatGeneratedPassword, generatePassword, readPassword } from './newPassword.js';
 import { createEmailOption, createPasswordStdinOption } from './options.js';
 import { deleteSessions, getUser, updateUser } from './repository.js';

@@ -1,4 +1,5 @@
 import type pg from 'pg';
+import { getSingleRow } from '../../../database/sql.js';
 import type { AssetField } from '../../csvFormat/assetFields.js';
 
 /** The stored assets of organisation $1 whose codes the file lacks. Follows FROM in a statement. */
@@ -28,11 +29,11 @@ export async function summarisePlan(client: pg.Client, orgId: string): Promise<P
 }
 
 async function countRows(client: pg.Client, sourceSql: string, values?: string[]): Promise<number> {
-  const { rows } = await client.query<{ count: number }>(
+  const result = await client.query<{ count: number }>(
     `SELECT count(*)::int FROM ${sourceSql}`,
     values,
   );
-  return rows[0]?.count ?? 0;
+  return getSingleRow(result).count;
 }
 
 async function countFallbacks(client: pg.Client): Promise<Map<AssetField, number>> {
