@@ -1,6 +1,4 @@
 CREATE EXTENSION IF NOT EXISTS unaccent;
-CREATE EXTENSION IF NOT EXISTS pg_trgm;
-CREATE EXTENSION IF NOT EXISTS btree_gin;
 
 -- Normalises both the stored fields and the search term.
 -- The ICU collation makes lower() independent of the cluster's locale. Final sigma is folded
@@ -68,16 +66,6 @@ CREATE INDEX assets_name_lc_idx ON assets (org_id, name_lc, code);
 CREATE INDEX assets_serial_lc_idx ON assets (org_id, serial_lc, code);
 CREATE INDEX assets_brand_lc_idx ON assets (org_id, brand_lc, code);
 CREATE INDEX assets_model_lc_idx ON assets (org_id, model_lc, code);
-
--- Substring search. Every query reads a GIN index's whole pending list, so the lists stay short.
-CREATE INDEX assets_trigram_idx ON assets USING gin (
-  org_id,
-  code_lc gin_trgm_ops,
-  name_lc gin_trgm_ops,
-  serial_lc gin_trgm_ops,
-  brand_lc gin_trgm_ops,
-  model_lc gin_trgm_ops
-) WITH (gin_pending_list_limit = 1024);
 
 -- Scan lookup
 CREATE INDEX assets_barcode_values_idx ON assets USING gin (barcode_values) WITH (fastupdate = off);

@@ -1,4 +1,3 @@
-import type pg from 'pg';
 import type { Database } from '../../../database/database.js';
 import {
   MATCHED_FIELDS,
@@ -6,33 +5,42 @@ import {
   type SearchQuery,
   type SearchResponse,
 } from './schemas.js';
-import { buildPrefixSearchSql, buildSubstringSearchSql } from './sql.js';
+import { buildPrefixSearchSql, buildSampleSearchSql, buildTrigramSearchSql } from './sql.js';
+
+const SQL_BUILDERS = {
+  prefix: buildPrefixSearchSql,
+  sample: buildSampleSearchSql,
+  trigram: buildTrigramSearchSql,
+};
 
 interface SearchRepository {
   searchAssets(orgId: string, query: SearchQuery): Promise<SearchResponse>;
 }
 
-function buildStatement({ field, match }: SearchQuery): pg.QueryConfig {
-  const fields = field === 'all' ? MATCHED_FIELDS : [field];
-
-  if (match === 'prefix') {
-    return { name: `search-by-prefix-${field}`, text: buildPrefixSearchSql(fields) };
-  }
-  // Unnamed, so that it is planned for each term: the trigram index is fastest for a rare term,
-  // and a scan that stops at the limit for a common one.
-  return { text: buildSubstringSearchSql(fields) };
-}
-
 export function createSearchRepository(database: Database): SearchRepository {
+  async function runSearch(
+    orgId: string,
+    { q, field, limit }: SearchQuery,
+    method: keyof typeof SQL_BUILDERS,
+  ): Promise<SearchResponse> {
+    const { rows } = await database.query<SearchItem>({
+      name: `search-${field}-by-${method}`,
+      text: SQL_BUILDERS[method](field === 'all' ? MATCHED_FIELDS : [field]),
+      values: [orgId, q, limit + 1],
+    });
+
+    return { items: rows.slice(0, limit), hasMore: rows.length > limit };
+  }
+
   return {
     async searchAssets(orgId, query) {
-      const { q, limit } = query;
-      const { rows } = await database.query<SearchItem>({
-        ...buildStatement(query),
-        values: [orgId, q, limit + 1],
-      });
+      if (query.match === 'prefix') {
+        return runSearch(orgId, query, 'prefix');
+      }
 
-      return { items: rows.slice(0, limit), hasMore: rows.length > limit };
+      // The trigram index is slowest for common terms, and those fill a page from a small sample.
+      const sampleResponse = await runSearch(orgId, query, 'sample');
+      return sampleResponse.hasMore ? sampleResponse : runSearch(orgId, query, 'trigram');
     },
   };
 }

@@ -6,7 +6,7 @@ import { assetSchema, itemCountSchema, MAX_ITEM_COUNT } from '../schemas.js';
 export const MATCHED_FIELDS = ['code', 'name', 'serial', 'brand', 'model'] as const;
 
 // A shorter term has no trigram, so no index could serve it.
-const MIN_SUBSTRING_LENGTH = 3;
+export const MIN_SUBSTRING_LENGTH = 3;
 
 const matchedFieldSchema = z.enum(MATCHED_FIELDS).meta({ id: 'MatchedField' });
 

@@ -1,15 +1,15 @@
 import { ASSET_COLUMNS_SQL, NAME_ORDER_SQL } from '../columns.js';
 import { MAX_ITEM_COUNT } from '../schemas.js';
-import type { MatchedField } from './schemas.js';
+import { type MatchedField, MIN_SUBSTRING_LENGTH } from './schemas.js';
 
-// Both statements take $1 = organisation id, $2 = search term and $3 = row limit.
+// Every statement takes $1 = organisation id, $2 = search term and $3 = row limit.
 // The normalised copy of each field is the column `<field>_lc`.
 
-// A term of combining accents alone normalises to '', which would match every asset.
-const TERM_SQL = `nullif(normalise_search_text($2), '')`;
+const SAMPLE_SIZE = 2000;
 
-// Escaped after normalisation, which turns the full-width ％ and ＿ into wildcards.
-const PATTERN_SQL = String.raw`'%' || regexp_replace(${TERM_SQL}, '[%_\\]', '\\\&', 'g') || '%'`;
+// A term of combining accents alone normalises to '', which would match every asset.
+const SEARCH_TERM_SQL = `
+  search AS MATERIALIZED (SELECT nullif(normalise_search_text($2), '') AS term)`;
 
 const MAX_CODE_POINT_SQL = String.raw`U&'\+10FFFF'`;
 
@@ -34,7 +34,7 @@ function buildRangeScanSql(field: MatchedField): string {
 
 export function buildPrefixSearchSql(fields: readonly MatchedField[]): string {
   return `
-    WITH search AS MATERIALIZED (SELECT ${TERM_SQL} AS term)
+    WITH ${SEARCH_TERM_SQL}
     SELECT
       ${ASSET_COLUMNS_SQL},
       ${buildMatchedFieldsSql(fields, field => `starts_with(${field}_lc, term)`)}
@@ -47,16 +47,44 @@ export function buildPrefixSearchSql(fields: readonly MatchedField[]): string {
     LIMIT $3`;
 }
 
-/** Limits before it sorts: sorting first would read every asset that contains a common term. */
-export function buildSubstringSearchSql(fields: readonly MatchedField[]): string {
-  const buildCondition = (field: MatchedField): string => `${field}_lc LIKE pattern`;
+function buildContainsSql(field: MatchedField): string {
+  return `strpos(${field}_lc, term) > 0`;
+}
 
+// Limits before it sorts, because sorting first would read every asset that contains the term.
+// MATERIALIZED hides that LIMIT from the planner, which would otherwise choose a table scan.
+function buildSubstringSearchSql(fields: readonly MatchedField[], matchesSql: string): string {
   return `
-    SELECT ${ASSET_COLUMNS_SQL}, ${buildMatchedFieldsSql(fields, buildCondition)}
-    FROM (SELECT ${TERM_SQL} AS term, ${PATTERN_SQL} AS pattern) AS search, LATERAL (
-      SELECT * FROM assets
-      WHERE org_id = $1 AND (${fields.map(buildCondition).join(' OR ')})
-      LIMIT $3
-    ) AS matches
+    WITH ${SEARCH_TERM_SQL}
+    SELECT ${ASSET_COLUMNS_SQL}, ${buildMatchedFieldsSql(fields, buildContainsSql)}
+    FROM search, LATERAL (
+      WITH matches AS MATERIALIZED (${matchesSql})
+      SELECT * FROM matches WHERE length(term) >= ${MIN_SUBSTRING_LENGTH} LIMIT $3
+    ) AS first_matches
     ORDER BY code_lc = term DESC, ${NAME_ORDER_SQL}`;
+}
+
+/** Finds substring matches among a fixed number of the organisation's assets. */
+export function buildSampleSearchSql(fields: readonly MatchedField[]): string {
+  return buildSubstringSearchSql(
+    fields,
+    `SELECT *
+     FROM (SELECT * FROM assets WHERE org_id = $1 ORDER BY code LIMIT ${SAMPLE_SIZE}) AS sample
+     WHERE ${fields.map(buildContainsSql).join(' OR ')}`,
+  );
+}
+
+/** Finds substring matches among all of the organisation's assets, through the trigram index. */
+export function buildTrigramSearchSql(fields: readonly MatchedField[]): string {
+  const conditions = fields.map(
+    field => `(
+      ${buildContainsSql(field)}
+      AND to_trigram_text(${field}_lc) LIKE '%' || to_trigram_text(term) || '%'
+    )`,
+  );
+
+  return buildSubstringSearchSql(
+    fields,
+    `SELECT * FROM assets WHERE org_id = $1 AND (${conditions.join(' OR ')})`,
+  );
 }

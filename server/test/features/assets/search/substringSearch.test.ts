@@ -15,6 +15,7 @@ it.each([
   ['0042', { serial_number: 'SN-0042' }, 'serial'],
   ['latitude', { name: 'Dell Latitude 5440' }, 'name'],
   ['dell', { name: 'Dell Latitude 5440' }, 'name'],
+  ['1/2', { name: 'Socket 1/2 inch' }, 'name'],
   ['GERE', { model: 'Étagère' }, 'model'],
   ['投影仪', { name: '会议室投影仪' }, 'name'],
 ])('finds "%s" in %o', async (q, asset, expectedField) => {
