@@ -3,8 +3,20 @@ import pg from 'pg';
 import { ConfigurationError } from '../ConfigurationError.js';
 import { MIGRATIONS_DIRECTORY, MIGRATIONS_TABLE } from './migrations.js';
 
+// Checked first, because the runner reports this case with a stack trace as its message.
+async function assertCanCreateTables(client: pg.ClientBase): Promise<void> {
+  const { rowCount } = await client.query(`SELECT WHERE has_schema_privilege('public', 'CREATE')`);
+  if (!rowCount) {
+    throw new ConfigurationError(
+      "The login in DATABASE_URL cannot create tables. Migrate as the database's owner.",
+    );
+  }
+}
+
 /** Applies all pending migrations in one transaction and returns their names. */
 export async function applyMigrations(client: pg.ClientBase): Promise<string[]> {
+  await assertCanCreateTables(client);
+
   try {
     const migrations = await runner({
       dbClient: client,

@@ -38,3 +38,12 @@ it('applies no migration when a later one fails', async () => {
   );
   await expect(runWithClient(databaseUrl, assertMigrated)).rejects.toThrow('0001_accounts');
 });
+
+it('refuses to migrate as a role that cannot create tables', async () => {
+  const migration = runWithClient(databaseUrl, async client => {
+    await client.query('SET ROLE tagbeam_api');
+    await applyMigrations(client);
+  });
+
+  await expect(migration).rejects.toThrow("Migrate as the database's owner.");
+});
