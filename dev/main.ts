@@ -2,10 +2,10 @@ import { parseArgs } from 'node:util';
 
 import concurrently from 'concurrently';
 
+import { prepareDevDatabase } from './environment/devDatabase';
 import { probePort, waitForResponse } from './environment/ports';
-import { prepareDevDatabase } from './environment/sampleDatabase';
 import { assertServerInstalled, SERVER_DIRECTORY } from './environment/serverCommands';
-import { SetupError } from './environment/SetupError';
+import { reportFailure } from './environment/SetupError';
 import { accounts, SAMPLE_PASSWORD } from './sampleData/accounts';
 
 const API_PORT = Number(process.env.API_PORT ?? 4000);
@@ -74,7 +74,4 @@ async function main(): Promise<void> {
   printSummary(hasMetro);
 }
 
-main().catch((error: unknown) => {
-  console.error(error instanceof SetupError ? error.message : error);
-  process.exitCode = 1;
-});
+main().catch(reportFailure);

@@ -2,3 +2,8 @@
 export class SetupError extends Error {
   override readonly name = 'SetupError';
 }
+
+export function reportFailure(error: unknown): void {
+  console.error(error instanceof SetupError ? error.message : error);
+  process.exitCode = 1;
+}

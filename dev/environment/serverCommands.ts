@@ -33,3 +33,8 @@ export function runAdminCommand(
 ): Promise<void> {
   return runServerScript(databaseUrl, ['admin', '--', ...args], stdin);
 }
+
+/** Creates the organisation "bench" with generated assets. */
+export function loadBenchmarkAssets(databaseUrl: string, assetCount: number): Promise<void> {
+  return runServerScript(databaseUrl, ['bench:load', '--', String(assetCount)]);
+}

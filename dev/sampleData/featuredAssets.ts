@@ -45,7 +45,7 @@ export const featuredAssets = {
     status: 'under_repair',
     condition: 'poor',
     location: 'Workshop',
-    purchase_date: getRelativeDate(-1240),
+    purchase_date: '2023-03-23',
     purchase_cost: '612.50',
     currency: 'EUR',
     order_ref: 'PO-17730',

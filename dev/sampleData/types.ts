@@ -6,37 +6,37 @@ export interface AssetRow {
   name: string;
   category: string;
   status: Asset['status'];
-  serial_number?: string;
-  brand?: string;
-  model?: string;
+  serial_number?: string | null;
+  brand?: string | null;
+  model?: string | null;
   condition?: Asset['condition'];
-  location?: string;
-  assigned_to?: string;
-  department?: string;
-  assigned_at?: string;
-  purchase_date?: string;
-  purchase_cost?: string;
-  currency?: string;
-  order_ref?: string;
-  supplier_name?: string;
-  supplier_contact?: string;
-  warranty_end?: string;
+  location?: string | null;
+  assigned_to?: string | null;
+  department?: string | null;
+  assigned_at?: string | null;
+  purchase_date?: string | null;
+  purchase_cost?: string | null;
+  currency?: string | null;
+  order_ref?: string | null;
+  supplier_name?: string | null;
+  supplier_contact?: string | null;
+  warranty_end?: string | null;
   /** Separated by `|`. */
-  barcode_values?: string;
-  updated_at?: string;
+  barcode_values?: string | null;
+  updated_at?: string | null;
 }
 
 export interface Account {
   email: string;
   name: string;
-  department?: string;
+  department?: string | null;
   isDisabled?: boolean;
 }
 
 export interface Organisation {
   slug: string;
   name: string;
-  labelFooter?: string;
+  labelFooter?: string | null;
   accounts: Account[];
   assets: AssetRow[];
 }

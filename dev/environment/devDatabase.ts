@@ -1,5 +1,3 @@
-import { sampleOrganisations } from '../sampleData/organisations';
-import { seedOrganisation } from '../sampleData/seedOrganisation';
 import {
   createDatabase,
   dropDatabase,
@@ -7,21 +5,11 @@ import {
   hasDatabase,
   renameDatabase,
 } from './postgres';
+import { seedSampleData } from './seed';
 import { migrateDatabase } from './serverCommands';
 
 const DEV_DATABASE_NAME = 'tagbeam_dev';
 const STAGING_DATABASE_NAME = 'tagbeam_dev_staging';
-
-/** Fails if the database exists, so the test logins never reach one that holds real data. */
-export async function createSampleDatabase(databaseName: string): Promise<void> {
-  const databaseUrl = getDatabaseUrl(databaseName);
-
-  await createDatabase(databaseName);
-  await migrateDatabase(databaseUrl);
-  for (const organisation of sampleOrganisations) {
-    await seedOrganisation(databaseUrl, organisation);
-  }
-}
 
 /** Creates the dev database on the first run and migrates it on later ones. Returns its URL. */
 export async function prepareDevDatabase(): Promise<string> {
@@ -34,7 +22,9 @@ export async function prepareDevDatabase(): Promise<string> {
   // The rename comes last, so that an interrupted run leaves no half-filled dev database.
   console.log(`Creating the database ${DEV_DATABASE_NAME} with sample data...`);
   await dropDatabase(STAGING_DATABASE_NAME);
-  await createSampleDatabase(STAGING_DATABASE_NAME);
+  await createDatabase(STAGING_DATABASE_NAME);
+  await migrateDatabase(getDatabaseUrl(STAGING_DATABASE_NAME));
+  await seedSampleData(getDatabaseUrl(STAGING_DATABASE_NAME));
   await renameDatabase(STAGING_DATABASE_NAME, DEV_DATABASE_NAME);
   return databaseUrl;
 }

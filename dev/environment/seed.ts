@@ -4,11 +4,12 @@ import path from 'node:path';
 
 import { stringify } from 'csv-stringify/sync';
 
-import { runAdminCommand } from '../environment/serverCommands';
-import { SAMPLE_PASSWORD } from './accounts';
-import type { Account, AssetRow, Organisation } from './types';
+import { SAMPLE_PASSWORD } from '../sampleData/accounts';
+import { sampleOrganisations } from '../sampleData/organisations';
+import type { Account, AssetRow, Organisation } from '../sampleData/types';
+import { runAdminCommand } from './serverCommands';
 
-function formatOptions(options: Record<string, string | undefined>): string[] {
+function formatOptions(options: Record<string, string | null | undefined>): string[] {
   return Object.entries(options).flatMap(([name, value]) => (value ? [`--${name}`, value] : []));
 }
 
@@ -55,5 +56,12 @@ export async function seedOrganisation(
   await Promise.all(accounts.map(account => createAccount(databaseUrl, slug, account)));
   if (assets.length > 0) {
     await importAssets(databaseUrl, slug, assets);
+  }
+}
+
+/** Adds the test logins too, so call it only on a database that was created for them. */
+export async function seedSampleData(databaseUrl: string): Promise<void> {
+  for (const organisation of sampleOrganisations) {
+    await seedOrganisation(databaseUrl, organisation);
   }
 }
