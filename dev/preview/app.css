@@ -9,6 +9,9 @@ body,
 body {
   -webkit-font-smoothing: antialiased;
   text-rendering: geometricPrecision;
+
+  /* Each weight is a family of its own, which the browser must not embolden again. */
+  font-synthesis: none;
 }
 
 #root {

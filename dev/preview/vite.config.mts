@@ -23,6 +23,8 @@ export default defineConfig(({ mode }) => ({
   resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
   optimizeDeps: { rolldownOptions: { resolve: { extensions }, moduleTypes } },
   build: {
+    target: 'esnext',
+    reportCompressedSize: false,
     chunkSizeWarningLimit: 5000,
     rolldownOptions: { input: [resolvePath('index.html'), resolvePath('app.html')], moduleTypes },
   },

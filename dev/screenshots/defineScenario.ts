@@ -9,6 +9,8 @@ const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
 /** Longer than any of the app's transitions. */
 const TRANSITION_TIMEOUT_MS = 300;
 
+const HIDE_PREVIEW_CONTROLS_CSS = '.sample-label-button { display: none }';
+
 export const MAIN_SCREEN_TAG = '@main';
 
 /** Also captures a scenario on a tablet and at 200% text. */
@@ -24,7 +26,10 @@ async function captureColorSchemes(page: Page, pathPrefix: string): Promise<void
   for (const colorScheme of ['light', 'dark'] as const) {
     await page.emulateMedia({ colorScheme });
     await page.waitForTimeout(TRANSITION_TIMEOUT_MS);
-    await page.screenshot({ path: `${pathPrefix}-${colorScheme}.png` });
+    await page.screenshot({
+      path: `${pathPrefix}-${colorScheme}.png`,
+      style: HIDE_PREVIEW_CONTROLS_CSS,
+    });
   }
 }
 
