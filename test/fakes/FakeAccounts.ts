@@ -4,9 +4,17 @@ import { PASSWORD } from './records';
 
 const TOKEN_LIFETIME_MS = 3_600_000;
 
+interface Token {
+  profile: Profile;
+  expiresAtMs: number;
+  sessionId: number;
+  /** The number of refreshes since the sign-in. */
+  generation: number;
+}
+
 /** The fake API's users and tokens. Every user has the password `PASSWORD`. */
 export class FakeAccounts {
-  private readonly tokens = new Map<string, { profile: Profile; expiresAtMs: number }>();
+  private readonly tokens = new Map<string, Token>();
   private readonly profiles: Profile[];
   private issuedTokenCount = 0;
 
@@ -20,11 +28,15 @@ export class FakeAccounts {
       throw new ApiError('unauthorized', `Invalid credentials for ${email}`);
     }
     assertActive(profile);
-    return { ...this.issueToken(profile), profile: { ...profile } };
+
+    const token = this.issueToken({ profile, sessionId: this.issuedTokenCount, generation: 0 });
+    return { ...token, profile: { ...profile } };
   }
 
   refreshToken(accessToken = ''): TokenResponse {
-    return this.issueToken(this.findToken(accessToken).profile);
+    const { profile, sessionId, generation } = this.findToken(accessToken);
+    this.deleteTokens(token => token.sessionId === sessionId && token.generation < generation);
+    return this.issueToken({ profile, sessionId, generation: generation + 1 });
   }
 
   authenticateToken(accessToken = ''): Profile {
@@ -40,8 +52,9 @@ export class FakeAccounts {
     this.tokens.forEach(token => (token.expiresAtMs = 0));
   }
 
-  revokeToken(accessToken = '') {
-    this.tokens.delete(accessToken);
+  signOut(accessToken = '') {
+    const sessionId = this.tokens.get(accessToken)?.sessionId;
+    this.deleteTokens(token => token.sessionId === sessionId);
   }
 
   revokeAllTokens() {
@@ -52,12 +65,20 @@ export class FakeAccounts {
     this.profiles.forEach(profile => (profile.active = false));
   }
 
-  private issueToken(profile: Profile): TokenResponse {
+  private deleteTokens(predicate: (token: Token) => boolean) {
+    for (const [accessToken, token] of this.tokens) {
+      if (predicate(token)) {
+        this.tokens.delete(accessToken);
+      }
+    }
+  }
+
+  private issueToken(token: Omit<Token, 'expiresAtMs'>): TokenResponse {
     this.issuedTokenCount += 1;
     const accessToken = `token-${this.issuedTokenCount}`;
     const expiresAtMs = Date.now() + TOKEN_LIFETIME_MS;
 
-    this.tokens.set(accessToken, { profile, expiresAtMs });
+    this.tokens.set(accessToken, { ...token, expiresAtMs });
     return { accessToken, expiresAt: new Date(expiresAtMs).toISOString() };
   }
 

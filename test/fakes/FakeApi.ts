@@ -59,7 +59,7 @@ export class FakeApi implements ApiClient {
 
   async signOut(context: RequestContext) {
     await this.receiveRequest('signOut', context);
-    this.accounts.revokeToken(context.accessToken);
+    this.accounts.signOut(context.accessToken);
   }
 
   async getProfile(context: RequestContext) {
@@ -106,6 +106,9 @@ export class FakeApi implements ApiClient {
 
   private async receiveRequest(endpoint: Endpoint, context: RequestContext) {
     this.requests.push({ endpoint, ...context });
+    if (context.signal.aborted) {
+      throw new ApiError('cancelled', 'signal is aborted');
+    }
 
     const { delayMs, error, retryAfterSeconds } = this.faults.get(endpoint) ?? {};
     if (delayMs !== undefined) {

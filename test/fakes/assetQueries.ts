@@ -2,6 +2,7 @@ import { addDays } from 'date-fns/addDays';
 import { parseISO } from 'date-fns/parseISO';
 
 import { getSearchFieldValue } from '../../src/domain/search';
+import { ApiError } from '../../src/services/api/ApiError';
 import type {
   Asset,
   AssetListQuery,
@@ -15,6 +16,7 @@ import type {
 import { formatIsoDate } from '../../src/utils/formatDate';
 
 const PAGE_SIZE = 50;
+const MIN_SUBSTRING_LENGTH = 3;
 const ALL_FIELDS: MatchedField[] = ['code', 'name', 'serial', 'brand', 'model'];
 
 export function computeStats(assets: Asset[], today: string): Stats {
@@ -33,10 +35,16 @@ export function computeStats(assets: Asset[], today: string): Stats {
 }
 
 export function findRecentAssets(assets: Asset[], count: number): Asset[] {
-  return [...assets].sort((a, b) => b.updatedAt.localeCompare(a.updatedAt)).slice(0, count);
+  return [...assets]
+    .sort((a, b) => b.updatedAt.localeCompare(a.updatedAt) || a.code.localeCompare(b.code))
+    .slice(0, count);
 }
 
 export function searchAssets(assets: Asset[], query: SearchQuery): SearchResponse {
+  if (query.match === 'contains' && query.q.trim().length < MIN_SUBSTRING_LENGTH) {
+    throw new ApiError('invalid_request', `q is too short for a substring search: "${query.q}"`);
+  }
+
   const term = normaliseText(query.q);
   const fields = query.field === 'all' ? ALL_FIELDS : [query.field];
 
@@ -58,7 +66,7 @@ export function lookUpAssets(assets: Asset[], scannedValue: string): LookupRespo
   const value = scannedValue.trim();
   const items = [
     assets.filter(asset => asset.code === value),
-    assets.filter(asset => asset.barcodeValues.includes(value)),
+    assets.filter(asset => asset.barcodeValues.map(expandUpcA).includes(expandUpcA(value))),
     assets.filter(asset => asset.serialNumber === value),
   ].find(matches => matches.length > 0);
   if (items) {
@@ -90,7 +98,14 @@ function filterAssets(assets: Asset[], query: AssetListQuery): Asset[] {
       .filter(asset => asset.status !== 'retired' && asset.status !== 'lost')
       .filter(({ warrantyEnd: end }) => end && end >= warrantyEndFrom && end <= warrantyEndTo);
   }
-  return assets.filter(asset => (status ? asset.status === status : asset.location === location));
+  return assets
+    .filter(asset => !status || asset.status === status)
+    .filter(asset => !location || asset.location === location);
+}
+
+/** Returns a UPC-A value in its EAN-13 form, and any other value unchanged. */
+function expandUpcA(value: string): string {
+  return /^\d{12}$/.test(value) ? `0${value}` : value;
 }
 
 function compareNames(a: Asset, b: Asset): number {
