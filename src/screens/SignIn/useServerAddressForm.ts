@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { describeRequestError } from '../../components/states/describeRequestError';
 import { useDependencies } from '../../context/DependenciesContext';
@@ -31,6 +31,10 @@ export function useServerAddressForm(
   const [address, setAddress] = useState(formatServerAddress(currentUrl ?? ''));
   const [error, setError] = useState<string>();
   const [isVerifying, setIsVerifying] = useState(false);
+  const controllerRef = useRef<AbortController>(null);
+
+  // After Cancel, a late answer must not change the server.
+  useEffect(() => () => controllerRef.current?.abort(), []);
 
   function changeAddress(newAddress: string): void {
     setAddress(newAddress);
@@ -38,6 +42,10 @@ export function useServerAddressForm(
   }
 
   async function submitAddress(): Promise<void> {
+    if (isVerifying) {
+      return;
+    }
+
     const parsedAddress = parseServerAddress(address, dependencies.serverConfig.allowsLocalHttp);
     if (!parsedAddress.isValid) {
       setError(PROBLEM_MESSAGES[parsedAddress.problem]);
@@ -46,8 +54,9 @@ export function useServerAddressForm(
 
     setError(undefined);
     setIsVerifying(true);
+    controllerRef.current = new AbortController();
     try {
-      await verifyServer(dependencies, parsedAddress.url);
+      await verifyServer(dependencies, parsedAddress.url, controllerRef.current.signal);
       onVerified(parsedAddress.url);
     } catch (verificationError) {
       setError(describeVerificationError(verificationError));

@@ -6,8 +6,13 @@ import { sendRequest } from './sendRequest';
 export async function verifyServer(
   { apiClient, network }: AppDependencies,
   serverUrl: string,
+  callerSignal: AbortSignal,
 ): Promise<void> {
-  const health = await sendRequest(network, signal => apiClient.getHealth({ serverUrl, signal }));
+  const health = await sendRequest(
+    network,
+    signal => apiClient.getHealth({ serverUrl, signal }),
+    callerSignal,
+  );
 
   if (health.service !== 'tagbeam') {
     throw new ApiError(

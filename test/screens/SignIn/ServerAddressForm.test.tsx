@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeDependencies } from '../../fakes/createFakeDependencies';
+import { advanceTime } from '../../support/clock';
 import { renderApp, restartApp } from '../../support/renderApp';
 import { enterText, pressButton, signIn } from '../../support/userActions';
 
@@ -43,6 +44,18 @@ it('keeps the typed email while the address is changed', async () => {
   await submitAddress('tagbeam.example.org');
 
   expect(screen.getByLabelText('Email')).toHaveDisplayValue('sam@northgate.example');
+});
+
+it('keeps the current server when a slow check is cancelled', async () => {
+  const { apiClient } = await renderApp();
+  apiClient.setFault('getHealth', { delayMs: 3000 });
+  await pressButton('Change');
+  await submitAddress('tagbeam.example.org');
+
+  await pressButton('Cancel');
+  await advanceTime(3000);
+
+  expect(screen.getByText('assets.example.com')).toBeOnTheScreen();
 });
 
 it('offers no change when the build fixes the address', async () => {
