@@ -1,4 +1,5 @@
-import { type ReactElement, useRef } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { ActivityIndicator, StyleSheet, TextInput, View } from 'react-native';
 
 import { Icon } from '../../components/ui/Icon';
@@ -20,11 +21,14 @@ export function SearchInput({ text, isSearching, onChangeText }: Props): ReactEl
   const palette = usePalette();
   const styles = useThemedStyles(createStyles);
   const inputRef = useRef<TextInput>(null);
+  const isAwaitingText = useIsFocused() && text === '';
 
-  function clearText(): void {
-    onChangeText('');
-    inputRef.current?.focus();
-  }
+  // Typing is the only next step on opening an empty search, and after clearing one.
+  useEffect(() => {
+    if (isAwaitingText) {
+      inputRef.current?.focus();
+    }
+  }, [isAwaitingText]);
 
   return (
     <View style={styles.container}>
@@ -51,7 +55,9 @@ export function SearchInput({ text, isSearching, onChangeText }: Props): ReactEl
           enterKeyHint="search"
           style={styles.input}
         />
-        {text !== '' && <IconButton icon="close-circle" label="Clear search" onPress={clearText} />}
+        {text !== '' && (
+          <IconButton icon="close-circle" label="Clear search" onPress={() => onChangeText('')} />
+        )}
       </View>
     </View>
   );
