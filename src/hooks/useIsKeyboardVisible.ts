@@ -1,20 +1,18 @@
 import { useEffect, useState } from 'react';
-import { Keyboard, Platform } from 'react-native';
-
-// Android emits only the "did" events.
-const SHOW_EVENT = Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow';
-const HIDE_EVENT = Platform.OS === 'ios' ? 'keyboardWillHide' : 'keyboardDidHide';
+import { Keyboard } from 'react-native';
 
 export function useIsKeyboardVisible(): boolean {
-  const [isVisible, setIsVisible] = useState(false);
+  const [isVisible, setIsVisible] = useState(() => Keyboard.isVisible());
 
   useEffect(() => {
-    const showSubscription = Keyboard.addListener(SHOW_EVENT, () => setIsVisible(true));
-    const hideSubscription = Keyboard.addListener(HIDE_EVENT, () => setIsVisible(false));
-    return () => {
-      showSubscription.remove();
-      hideSubscription.remove();
-    };
+    // The "will" events let the layout move with the keyboard, but only iOS emits them.
+    const subscriptions = [
+      Keyboard.addListener('keyboardWillShow', () => setIsVisible(true)),
+      Keyboard.addListener('keyboardDidShow', () => setIsVisible(true)),
+      Keyboard.addListener('keyboardWillHide', () => setIsVisible(false)),
+      Keyboard.addListener('keyboardDidHide', () => setIsVisible(false)),
+    ];
+    return () => subscriptions.forEach(subscription => subscription.remove());
   }, []);
 
   return isVisible;

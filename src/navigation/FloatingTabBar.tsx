@@ -35,6 +35,7 @@ export function FloatingTabBar({
   return (
     <View style={[styles.container, { bottom: getTabBarMargin(insets.bottom) }]}>
       <View
+        testID="tab-bar"
         role="tablist"
         style={[styles.capsule, { backgroundColor: palette.card, borderColor: palette.divider }]}
       >

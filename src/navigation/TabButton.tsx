@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { Icon } from '../components/ui/Icon';
 import { ThemedText } from '../components/ui/ThemedText';
@@ -7,6 +7,9 @@ import { Touchable } from '../components/ui/Touchable';
 import { MIN_TOUCH_SIZE, radii } from '../theme/metrics';
 import { fixedColors, type Palette } from '../theme/palette';
 import type { IconName } from '../types/icon';
+
+// VoiceOver has no trait for the tab role, and would not announce a control.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 const TAB_ICONS: Record<string, { regular: IconName; selected: IconName }> = {
   Dashboard: { regular: 'view-dashboard-outline', selected: 'view-dashboard' },
@@ -34,7 +37,7 @@ export function TabButton({ name, isSelected, palette, onPress }: Props): ReactE
 
   return (
     <Touchable
-      role="tab"
+      role={TAB_ROLE}
       aria-label={name}
       aria-selected={isSelected}
       onPress={onPress}

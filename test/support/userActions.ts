@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
 import { PASSWORD, STAFF_PROFILE } from '../fakes/records';
@@ -15,8 +15,9 @@ export function pressButton(name: string | RegExp) {
   return pressControl('button', name);
 }
 
-export function openTab(name: string) {
-  return pressControl('tab', name);
+export async function openTab(name: string) {
+  fireEvent.press(within(screen.getByTestId('tab-bar')).getByRole('button', { name }));
+  await flushUpdates();
 }
 
 export async function enterText(label: string, text: string) {

@@ -6,6 +6,7 @@ import { useDependencies } from '../../context/DependenciesContext';
 import { createDecodeFilter } from '../../domain/scanning';
 import { useIsInForeground } from '../../hooks/useIsInForeground';
 import type { CameraViewProps } from '../../services/device/Camera';
+import { FRAME_CENTRE_RATIO } from './Viewfinder';
 
 interface Props extends Pick<CameraViewProps, 'isTorchOn' | 'onReady' | 'onFailure'> {
   /** Ignores decodes but keeps the picture, which would flicker if the camera stopped. */
@@ -28,7 +29,7 @@ export function CameraFeed({ isPaused, isTorchOn, onScan, ...viewProps }: Props)
   }
 
   return (
-    <View style={StyleSheet.absoluteFill}>
+    <View style={[StyleSheet.absoluteFill, styles.picture]}>
       <camera.View
         isActive={isActive}
         isTorchOn={isTorchOn && isActive}
@@ -38,3 +39,8 @@ export function CameraFeed({ isPaused, isTorchOn, onScan, ...viewProps }: Props)
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // Centres the picture on the frame, because the camera reports the most central symbol.
+  picture: { top: `${100 * (2 * FRAME_CENTRE_RATIO - 1)}%` },
+});

@@ -78,7 +78,7 @@ export function CameraScanner({
       </View>
       <View style={styles.bottomControls}>
         <TypeCodeButton onPress={onTypeCode} />
-        {scanner.mode === 'multiple' && <CollectionBar collection={collection} />}
+        {scanner.mode === 'multiple' && <CollectionBar scanner={scanner} />}
         <BottomSpacer />
       </View>
       <OutcomeSheet lookup={lookup} />
@@ -87,7 +87,7 @@ export function CameraScanner({
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: fixedColors.headerEnd },
+  screen: { flex: 1, backgroundColor: fixedColors.headerEnd, overflow: 'hidden' },
   modeSwitch: { width: 230, alignSelf: 'center', marginTop: spacing.sm },
   bottomControls: {
     ...contentColumn,

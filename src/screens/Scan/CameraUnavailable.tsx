@@ -49,7 +49,7 @@ export function CameraUnavailable({ problem, onRetry, onTypeCode }: Props): Reac
         {problem === 'denied' && (
           <Button icon="cog-outline" label="Open settings" onPress={openSettings} />
         )}
-        {problem === 'failed' && <Button icon="refresh" label="Retry" onPress={onRetry} />}
+        {problem !== 'denied' && <Button icon="refresh" label="Retry" onPress={onRetry} />}
         <Button
           variant="secondary"
           icon="magnify"

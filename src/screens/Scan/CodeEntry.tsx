@@ -39,7 +39,7 @@ export function CodeEntry({ scanner, onClose }: Props): ReactElement {
       <ScreenScrollView>
         <ModeSwitch scanner={scanner} />
         <CodeField lookup={lookup} />
-        {scanner.mode === 'multiple' && <CollectionBar collection={scanner.collection} />}
+        {scanner.mode === 'multiple' && <CollectionBar scanner={scanner} />}
         {lookup.outcome === null ? (
           <ThemedText variant="paragraph" color="textMuted">
             Type it exactly as printed, then press Enter. A Bluetooth or built-in scanner works here

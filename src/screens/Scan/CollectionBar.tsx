@@ -11,15 +11,15 @@ import { spacing } from '../../theme/metrics';
 import { COMPACT_MAX_FONT_SCALE } from '../../theme/typography';
 import { formatCount } from '../../utils/formatNumber';
 import { CollectionSheet } from './CollectionSheet';
-import type { AssetCollection } from './useAssetCollection';
+import type { Scanner } from './useScanner';
 
 const LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: COMPACT_MAX_FONT_SCALE };
 
 interface Props {
-  collection: AssetCollection;
+  scanner: Scanner;
 }
 
-export function CollectionBar({ collection }: Props): ReactElement {
+export function CollectionBar({ scanner: { collection, lookup } }: Props): ReactElement {
   const navigation = useRootNavigation();
   const { assets } = collection;
   const assetCount = formatCount(assets.length, 'asset');
@@ -30,6 +30,8 @@ export function CollectionBar({ collection }: Props): ReactElement {
       <Touchable
         role="button"
         aria-label={`Review ${assetCount}`}
+        // A pending lookup may open its own sheet, and iOS cannot show two.
+        disabled={lookup.isPending}
         onPress={() => collection.setIsReviewing(true)}
         style={styles.summary}
       >

@@ -12,7 +12,7 @@ const MAX_FRAME_WIDTH = 300;
 const MAX_FRAME_HEIGHT = 240;
 /** The height that the controls above and below the frame need. */
 const CONTROLS_HEIGHT = 430;
-const FRAME_CENTRE_RATIO = 0.43;
+export const FRAME_CENTRE_RATIO = 0.43;
 const SWEEP_PERIOD_MS = 3200;
 
 const HINTS = {
