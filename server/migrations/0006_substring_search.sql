@@ -7,7 +7,6 @@ CREATE FUNCTION to_trigram_text(value text) RETURNS text
 IMMUTABLE STRICT PARALLEL SAFE
 RETURN regexp_replace(value COLLATE "default", '[^[:alnum:]]', 'q', 'g');
 
--- Every query reads the index's whole pending list, so the list is kept short.
 CREATE INDEX assets_substring_idx ON assets USING gin (
   org_id,
   to_trigram_text(code_lc) gin_trgm_ops,
@@ -15,4 +14,4 @@ CREATE INDEX assets_substring_idx ON assets USING gin (
   to_trigram_text(serial_lc) gin_trgm_ops,
   to_trigram_text(brand_lc) gin_trgm_ops,
   to_trigram_text(model_lc) gin_trgm_ops
-) WITH (gin_pending_list_limit = 1024);
+);
