@@ -40,6 +40,9 @@ export async function applyPlan(
     await client.query(getUpdateBatchSql(fileFields), positionRange);
   }
 
+  // Until the index's pending list is merged, every substring search scans all of it.
+  await client.query(`SELECT gin_clean_pending_list('assets_substring_idx')`);
+
   // The statistics commit with the rows, so no search is planned from outdated ones.
   if (changeCount >= MIN_ANALYZE_CHANGE_COUNT) {
     await client.query('ANALYZE assets');

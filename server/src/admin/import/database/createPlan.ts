@@ -53,7 +53,7 @@ function joinFields(getSql: (field: AssetField) => string): string {
 /** A column of the file replaces the stored value, even with an empty cell. Other fields keep it. */
 function getMergedSql(field: AssetField, fileFields: AssetField[]): string {
   if (field === 'barcode_values') {
-    // Barcodes from --barcode-template alone are added to the stored ones.
+    // With no barcode column, those of --barcode-template are appended unless already stored.
     const retained = fileFields.includes(field)
       ? `'{}'::text[]`
       : `coalesce(stored.${field}, '{}')`;
