@@ -5,6 +5,9 @@ import { InvalidCellError } from './InvalidCellError.js';
 export const DECIMAL_SEPARATORS = ['.', ','] as const;
 export type DecimalSeparator = (typeof DECIMAL_SEPARATORS)[number];
 
+/** Captures the prefix, the number and the suffix. In "Rs.50" the point is part of the prefix. */
+const COST_PATTERN = /^(\D*?)((?<!\p{L})[.,]\d+|\d(?:.*\d)?)(\D*)$/u;
+
 /** Groups of three, or of two and then three as in India. A first group never starts with 0. */
 const GROUPED_INTEGER_PATTERN = /^[1-9]\d{0,2}([.,'’ ])(\d{2,3}\1)*\d{3}$/;
 
@@ -40,8 +43,7 @@ export function findCostCurrency(text: string): string | undefined {
 }
 
 function splitCost(text: string): { sign: string; unit: string; digits: string } {
-  const [, prefix = '', digits = '', suffix = ''] =
-    /^(\D*?)((?<!\p{L})[.,]\d+|\d(?:.*\d)?)(\D*)$/u.exec(text) ?? [];
+  const [, prefix = '', digits = '', suffix = ''] = COST_PATTERN.exec(text) ?? [];
 
   return {
     sign: /[-−]/.test(prefix) ? '-' : '',

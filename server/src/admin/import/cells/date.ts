@@ -4,12 +4,13 @@ import { parse } from 'date-fns/parse';
 import { z } from 'zod';
 import { InvalidCellError } from './InvalidCellError.js';
 
-export const DATE_ORDERS = ['day-first', 'month-first'] as const;
+export const DATE_ORDERS = ['day-first', 'month-first', 'year-first'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
 const UTC_TIMESTAMP_PATTERN = z.regexes.datetime({});
-const TIME_SUFFIX_PATTERN =
-  /(?:T|,? (?:at )?)(\d{1,2}:\d\d(?::\d\d(?:\.\d+)?)?(?: ?[AP]M)?(?: ?(?:Z|UTC|GMT|[+-]\d\d(?::?\d\d)?))?)$/i;
+
+/** Captures the time after a date, as in "T14:30:00+02:00" or ", 2:30 PM". */
+const TIME_SUFFIX_PATTERN = /(?:T|,? )(\d{1,2}:[\d:.]+ ?([AP]M)? ?(Z|UTC|GMT|[+-][\d:]+)?)$/i;
 
 /** The date-fns patterns that do not depend on the date order, keyed by `getShape`. */
 const UNAMBIGUOUS_PATTERNS = {
@@ -32,6 +33,7 @@ const PATTERNS: Record<DateOrder, Record<string, string>> = {
     'number number year': 'M d yyyy',
     'number number number': 'M d yy',
   },
+  'year-first': { ...UNAMBIGUOUS_PATTERNS, 'number number number': 'yy M d' },
 };
 
 /**

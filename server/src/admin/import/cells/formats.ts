@@ -1,14 +1,17 @@
 import type { Cell } from '../readers/Sheet.js';
 import { DECIMAL_SEPARATORS, formatCost, parseCost, type DecimalSeparator } from './cost.js';
-import { DATE_ORDERS, type DateOrder } from './date.js';
+import type { DateOrder } from './date.js';
 import { FormatDetector, type CellFormat } from './FormatDetector.js';
+
+/** Nearly every date such as 31/12/23 is also valid year-first, so that order must be asked for. */
+const DETECTABLE_DATE_ORDERS: DateOrder[] = ['day-first', 'month-first'];
 
 /** `fixedOrder` comes from --date-order. */
 export function createDateDetector(
   parseInOrder: (text: string, order: DateOrder) => string | undefined,
   fixedOrder: DateOrder | undefined,
 ): FormatDetector {
-  const orders = fixedOrder ? [fixedOrder] : DATE_ORDERS;
+  const orders = fixedOrder ? [fixedOrder] : DETECTABLE_DATE_ORDERS;
 
   const formats = orders.map<CellFormat>(order => ({
     description: order,

@@ -31,6 +31,10 @@ describe('parseDate', () => {
     expect(parseDate(text, 'month-first')).toBe('2023-03-04');
   });
 
+  it('reads a leading two-digit year in year-first order', () => {
+    expect(parseDate('24-03-01', 'year-first')).toBe('2024-03-01');
+  });
+
   it.each([
     ['31/12/98', '1998-12-31'],
     ['31/12/45', '2045-12-31'],
