@@ -1,4 +1,4 @@
-import { afterEach, beforeEach, expect, it, vi } from 'vitest';
+import { beforeEach, expect, it, vi } from 'vitest';
 import { setUpTestApi } from '../../support/testApi.js';
 
 const api = await setUpTestApi();
@@ -7,10 +7,6 @@ let tenant;
 
 beforeEach(async () => {
   tenant = await api.createTenant();
-});
-
-afterEach(() => {
-  vi.unstubAllEnvs();
 });
 
 async function insertAndGetAsset(columns) {

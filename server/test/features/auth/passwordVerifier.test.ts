@@ -1,15 +1,9 @@
-import { beforeEach, expect, it, vi } from 'vitest';
-import { hashPassword, verifyPassword } from '../../../src/features/auth/passwords.js';
+import { expect, it, vi } from 'vitest';
+import * as passwords from '../../../src/features/auth/passwords.js';
 import { createPasswordVerifier } from '../../../src/features/auth/passwordVerifier.js';
 
-vi.mock('../../../src/features/auth/passwords.js');
-
-beforeEach(() => {
-  vi.resetAllMocks();
-});
-
 function startVerifications(verify, verificationCount) {
-  vi.mocked(verifyPassword).mockReturnValue(new Promise(() => {}));
+  vi.spyOn(passwords, 'verifyPassword').mockReturnValue(new Promise(() => {}));
   for (let index = 0; index < verificationCount; index += 1) {
     verify('hash', 'password');
   }
@@ -17,6 +11,8 @@ function startVerifications(verify, verificationCount) {
 }
 
 it('computes a hash for an unknown account too', async () => {
+  const hashPassword = vi.spyOn(passwords, 'hashPassword');
+
   const isCorrect = await createPasswordVerifier()(undefined, 'password');
 
   expect(isCorrect).toBe(false);
@@ -26,7 +22,7 @@ it('computes a hash for an unknown account too', async () => {
 it('computes one hash at a time', async () => {
   await startVerifications(createPasswordVerifier(), 3);
 
-  expect(verifyPassword).toHaveBeenCalledOnce();
+  expect(passwords.verifyPassword).toHaveBeenCalledOnce();
 });
 
 it('refuses a verification when 100 are already waiting', async () => {
