@@ -29,7 +29,12 @@ export interface RunningServer {
 
 async function createHttpsServer({ certFile, keyFile }: TlsFiles): Promise<https.Server> {
   try {
-    return https.createServer({ cert: await readFile(certFile), key: await readFile(keyFile) });
+    return https.createServer({
+      cert: await readFile(certFile),
+      key: await readFile(keyFile),
+      // closeAllConnections() misses a connection that is still in its handshake.
+      handshakeTimeout: SHUTDOWN_TIMEOUT_MS,
+    });
   } catch (error) {
     throw new ConfigurationError(
       `Cannot use TLS_CERT_FILE=${certFile} with TLS_KEY_FILE=${keyFile}: ${getErrorMessage(error)}`,
