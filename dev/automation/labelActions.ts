@@ -35,17 +35,21 @@ export async function openLabelPreview(app: AppDriver, code: string): Promise<vo
   await expect(app.getHeading('Label Preview')).toBeVisible();
 }
 
+export async function previewAllRows(app: AppDriver, assetCount: number): Promise<void> {
+  await app.pressButton('Select assets');
+  await app.pressButton('Select all');
+  await app.waitForText(`${assetCount} selected`);
+  await app.pressButton('Label');
+  await expect(app.getHeading('Label Preview')).toBeVisible();
+}
+
 /** Previews all `assetCount` assets in the location of the asset with `firstCode`. */
 export async function openBatchPreview(
   app: AppDriver,
   { firstCode, assetCount }: { firstCode: string; assetCount: number },
 ): Promise<void> {
   await app.openLocationList(firstCode);
-  await app.pressButton('Select assets');
-  await app.pressButton('Select all');
-  await app.waitForText(`${assetCount} selected`);
-  await app.pressButton('Label');
-  await expect(app.getHeading('Label Preview')).toBeVisible();
+  await previewAllRows(app, assetCount);
 }
 
 export async function selectPaper(app: AppDriver, paperName: string): Promise<void> {

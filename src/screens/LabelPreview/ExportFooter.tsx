@@ -5,6 +5,8 @@ import { Button } from '../../components/ui/Button';
 import { ScreenFooter } from '../../components/ui/ScreenFooter';
 import { ThemedText } from '../../components/ui/ThemedText';
 import type { PrintJob } from '../../domain/paper/printJob';
+import { useThemedStyles } from '../../hooks/useThemedStyles';
+import type { Palette } from '../../theme/palette';
 import { formatCount } from '../../utils/formatNumber';
 import { ExportProgress } from './ExportProgress';
 import { useLabelCapture } from './useLabelCapture';
@@ -36,16 +38,19 @@ function describeJob({
 
 /** Owns the export's state, so that a progress update does not re-render the whole screen. */
 export function ExportFooter({ job }: Props): ReactElement {
+  const styles = useThemedStyles(createStyles);
   const { captureSurface, captureLabel } = useLabelCapture();
   const { progress, startExport, cancelExport } = useLabelExport(job, captureLabel);
 
   const summary = describeJob(job);
+  const isBatchRunning = progress !== null && progress.totalCount > 1;
   const canPrint = job.labelCount > 0 && job.pageLayout !== null;
   const canShare = canPrint || job.labelCount === 1;
 
   return (
     <>
       {captureSurface}
+      {isBatchRunning && <View style={styles.touchBlocker} />}
       <ScreenFooter>
         {summary !== null && (
           <ThemedText variant="caption" color="textSecondary" style={styles.summary}>
@@ -53,7 +58,7 @@ export function ExportFooter({ job }: Props): ReactElement {
           </ThemedText>
         )}
 
-        {progress && progress.totalCount > 1 ? (
+        {isBatchRunning ? (
           <ExportProgress {...progress} onCancel={cancelExport} />
         ) : (
           <View style={styles.buttons}>
@@ -81,8 +86,11 @@ export function ExportFooter({ job }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  summary: { marginVertical: -3, textAlign: 'center' },
-  buttons: { flexDirection: 'row', gap: 10 },
-  button: { flex: 1 },
-});
+const createStyles = (palette: Palette) =>
+  StyleSheet.create({
+    // Covers the options, because a change would not reach the job that is running.
+    touchBlocker: { ...StyleSheet.absoluteFill, opacity: 0.6, backgroundColor: palette.page },
+    summary: { marginVertical: -3, textAlign: 'center' },
+    buttons: { flexDirection: 'row', gap: 10 },
+    button: { flex: 1 },
+  });

@@ -41,6 +41,17 @@ export function PaperCard(props: Props): ReactElement {
 
   return (
     <>
+      {!job.pageLayout && (
+        <Notice
+          kind="error"
+          message={describeOversize(job)}
+          action={{
+            label: 'Fit to paper',
+            onPress: () => onResize(shrinkToPaper(design, paper)),
+          }}
+        />
+      )}
+
       <Card style={styles.card}>
         <Touchable
           role="button"
@@ -54,18 +65,6 @@ export function PaperCard(props: Props): ReactElement {
           </ThemedText>
           <Icon name="chevron-right" />
         </Touchable>
-
-        {!job.pageLayout && (
-          <Notice
-            kind="error"
-            message={describeOversize(job)}
-            action={{
-              label: 'Fit to paper',
-              onPress: () => onResize(shrinkToPaper(design, paper)),
-            }}
-          />
-        )}
-
         <Divider />
         <Stepper
           label="Copies"

@@ -61,16 +61,9 @@ export function useLabelExport(job: PrintJob, captureLabel: CaptureLabel): Label
 
     const filePath = await temporaryFiles.writeFile(file.fileName, file.base64Content);
     if (!signal.aborted) {
-      // Not awaited: the buttons must work again even if a system dialog never reports its result.
-      openSystemDialog(target, file, filePath).catch((error: unknown) =>
-        reportFailure(target, error),
-      );
+      setProgress(null);
+      await openSystemDialog(target, file, filePath);
     }
-  }
-
-  function reportFailure(target: ExportTarget, error: unknown): void {
-    console.error(`Failed to ${target} a job with labelCount ${job.labelCount}`, error);
-    showToast({ kind: 'error', message: FAILURE_MESSAGES[target] });
   }
 
   function startExport(target: ExportTarget): void {
@@ -80,7 +73,10 @@ export function useLabelExport(job: PrintJob, captureLabel: CaptureLabel): Label
 
     controllerRef.current = new AbortController();
     exportLabels(target, controllerRef.current.signal)
-      .catch((error: unknown) => reportFailure(target, error))
+      .catch((error: unknown) => {
+        console.error(`Failed to ${target} a job with labelCount ${job.labelCount}`, error);
+        showToast({ kind: 'error', message: FAILURE_MESSAGES[target] });
+      })
       .finally(() => {
         controllerRef.current = null;
         setProgress(null);

@@ -83,7 +83,15 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.sm,
     paddingRight: MIN_TOUCH_SIZE,
   },
-  titleRow: { minHeight: 23, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  titleRow: {
+    minHeight: 23,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
   name: { flexShrink: 1 },
   menuButton: { position: 'absolute', right: spacing.xs, bottom: 10 },
 });

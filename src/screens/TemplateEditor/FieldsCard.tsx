@@ -79,6 +79,11 @@ export function FieldsCard({ form: { draft, errors, updateDraft }, layout }: Pro
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
-  titleRow: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, marginTop: -spacing.xs },
 });

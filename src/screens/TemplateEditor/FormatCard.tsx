@@ -30,7 +30,7 @@ export function FormatCard({ form, sampleCode }: Props): ReactElement {
     <Card style={styles.card}>
       <TextField
         label="Name"
-        placeholder="For example, Laptop lid"
+        placeholder="e.g. Laptop lid"
         value={draft.name}
         error={errors.name}
         returnKeyType="next"

@@ -14,7 +14,7 @@ export interface LabelFile {
 /** Resolves to the base64-encoded image of one label. */
 export type CaptureLabel = (layout: LabelLayout, format: ImageFormat) => Promise<string>;
 
-export interface ExportContext {
+interface ExportContext {
   captureLabel: CaptureLabel;
   signal: AbortSignal;
   onProgress: (capturedCount: number) => void;
@@ -31,55 +31,52 @@ function createFileName(title: string, extension: string): string {
   return `${title.replace(/[^\w-]+/g, '-')}.${extension}`;
 }
 
-/** Captures one label at a time, because each bitmap takes up to 23 MB. Stops when aborted. */
-async function captureImages(
-  { design, printableContents, margins }: PrintJob,
-  format: ImageFormat,
-  { captureLabel, signal, onProgress }: ExportContext,
-): Promise<string[]> {
-  const images: string[] = [];
-
-  for (const content of printableContents) {
-    images.push(await captureLabel(createLabelLayout(design, content, margins), format));
-    if (signal.aborted) {
-      break;
-    }
-    onProgress(images.length);
-  }
-
-  return images;
-}
-
-/** Resolves to null when `context.signal` aborts. */
+/** Resolves to null when `signal` aborts. */
 export async function createPdfFile(
   job: PrintJob,
-  context: ExportContext,
+  { captureLabel, signal, onProgress }: ExportContext,
 ): Promise<LabelFile | null> {
-  const { pageLayout, copyCount, paper } = job;
+  const { design, printableContents, margins, copyCount, paper, pageLayout } = job;
   if (!pageLayout) {
     throw new RangeError(`job.design must fit the cells of paper ${paper.id}`);
   }
 
-  const images = await captureImages(job, 'jpg', context);
-  if (context.signal.aborted) {
-    return null;
+  const title = getTitle(job);
+  const pdf = await createLabelPdf(title, pageLayout);
+
+  // One label at a time, because each bitmap takes up to 23 MB.
+  for (const [index, content] of printableContents.entries()) {
+    const jpeg = await captureLabel(createLabelLayout(design, content, margins), 'jpg');
+    if (signal.aborted) {
+      return null;
+    }
+
+    await pdf.addLabel(jpeg, copyCount);
+    onProgress(index + 1);
+  }
+
+  return {
+    title,
+    fileName: createFileName(title, 'pdf'),
+    mimeType: 'application/pdf',
+    base64Content: await pdf.encodeAsBase64(),
+  };
+}
+
+export async function createPngFile(
+  job: PrintJob,
+  { captureLabel }: ExportContext,
+): Promise<LabelFile> {
+  const [content] = job.printableContents;
+  if (!content) {
+    throw new RangeError(`job.labelCount must be 1, received ${job.labelCount}`);
   }
 
   const title = getTitle(job);
   return {
     title,
-    fileName: createFileName(title, 'pdf'),
-    mimeType: 'application/pdf',
-    base64Content: await createLabelPdf({ title, pageLayout, images, copyCount }),
+    fileName: createFileName(title, 'png'),
+    mimeType: 'image/png',
+    base64Content: await captureLabel(createLabelLayout(job.design, content, job.margins), 'png'),
   };
-}
-
-export async function createPngFile(job: PrintJob, context: ExportContext): Promise<LabelFile> {
-  const [base64Content] = await captureImages(job, 'png', context);
-  if (base64Content === undefined) {
-    throw new RangeError(`job.labelCount must be 1, received ${job.labelCount}`);
-  }
-
-  const title = getTitle(job);
-  return { title, fileName: createFileName(title, 'png'), mimeType: 'image/png', base64Content };
 }

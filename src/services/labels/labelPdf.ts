@@ -8,6 +8,7 @@ import {
   type PDFPage,
   PrintScaling,
 } from '@cantoo/pdf-lib';
+import { fromByteArray } from 'base64-js';
 
 import type { Box } from '../../domain/labels/geometry';
 import type { PageLayout } from '../../domain/paper/pageLayout';
@@ -16,13 +17,10 @@ const POINTS_PER_MM = 72 / 25.4;
 const CUT_LINE_WIDTH_POINTS = 0.25;
 const CUT_LINE_GREY_LEVEL = 0.7;
 
-interface LabelPdfOptions {
-  title: string;
-  pageLayout: PageLayout;
-  /** One base64-encoded JPEG per asset. */
-  images: string[];
-  /** The number of consecutive placements that each image fills. */
-  copyCount: number;
+export interface LabelPdf {
+  /** Fills the next `copyCount` placements. The image is embedded once. */
+  addLabel: (base64Jpeg: string, copyCount: number) => Promise<void>;
+  encodeAsBase64: () => Promise<string>;
 }
 
 /** PDF coordinates are in points, from the bottom left corner of the page. */
@@ -52,10 +50,10 @@ function drawLabel(page: PDFPage, image: PDFImage, box: Box, pageLayout: PageLay
   }
 }
 
-/** Resolves to the base64-encoded PDF. Each image is embedded once, whatever `copyCount` is. */
-export async function createLabelPdf(options: LabelPdfOptions): Promise<string> {
-  const { title, pageLayout, images, copyCount } = options;
-  const { pageSize, pageCount, placements } = pageLayout;
+/** Creates a PDF with the blank pages of `pageLayout`. */
+export async function createLabelPdf(title: string, pageLayout: PageLayout): Promise<LabelPdf> {
+  const { pageSize, pageCount } = pageLayout;
+  const freePlacements = [...pageLayout.placements];
 
   const pdf = await PDFDocument.create();
   pdf.setTitle(title);
@@ -69,14 +67,16 @@ export async function createLabelPdf(options: LabelPdfOptions): Promise<string> 
     pdf.addPage([pageSize.widthMm * POINTS_PER_MM, pageSize.heightMm * POINTS_PER_MM]);
   }
 
-  for (const [imageIndex, jpeg] of images.entries()) {
-    const image = await pdf.embedJpg(jpeg);
-    const firstIndex = imageIndex * copyCount;
+  return {
+    async addLabel(base64Jpeg, copyCount) {
+      const image = await pdf.embedJpg(base64Jpeg);
 
-    for (const placement of placements.slice(firstIndex, firstIndex + copyCount)) {
-      drawLabel(pdf.getPage(placement.pageIndex), image, placement, pageLayout);
-    }
-  }
+      for (const placement of freePlacements.splice(0, copyCount)) {
+        drawLabel(pdf.getPage(placement.pageIndex), image, placement, pageLayout);
+      }
+    },
 
-  return pdf.saveAsBase64();
+    // `saveAsBase64` appends one character at a time, which is too slow for tens of megabytes.
+    encodeAsBase64: async () => fromByteArray(await pdf.save()),
+  };
 }

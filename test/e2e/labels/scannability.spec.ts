@@ -4,7 +4,7 @@ import type { AppDriver } from '../../../dev/automation/AppDriver';
 import { expect, test } from '../../../dev/automation/fixtures';
 import { openBatchPreview, storeTemplates } from '../../../dev/automation/labelActions';
 import { getRunUrl } from '../../../dev/automation/runEnvironment';
-import { seedOrganisation } from '../../../dev/sampleData/seedOrganisation';
+import { seedOrganisation } from '../../../dev/environment/seed';
 import { decodePdfValues } from './support/decodeSymbols';
 import { printPdf } from './support/exportFiles';
 

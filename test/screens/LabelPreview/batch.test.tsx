@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
+import { LabelPreviewScreen } from '../../../src/screens/LabelPreview/LabelPreviewScreen';
 import { buildAsset, buildAssets } from '../../fakes/records';
 import { flushUpdates } from '../../support/clock';
 import { buildTemplate } from '../../support/labels/builders';
@@ -88,5 +89,24 @@ describe('with one code that Code 128 refuses', () => {
     await exportLabels('Print');
 
     expect(capturedLabels.map(label => label.lines[0])).toEqual(['AST-0001', 'AST-0002']);
+  });
+});
+
+describe('the limit of 500 labels', () => {
+  it('allows no second copy of 251 assets', async () => {
+    await renderLabelPreview({ assets: buildAssets(251) });
+
+    expect(screen.getByText('251 labels on 251 pages')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Increase copies' })).toBeDisabled();
+  });
+
+  it('refuses 501 assets', async () => {
+    await renderLabelPreview();
+    const { navigation } = screen.UNSAFE_getByType(LabelPreviewScreen).props;
+
+    act(() => navigation.setParams({ assets: buildAssets(501) }));
+
+    expect(screen.getByText('Too many labels')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Print' })).toBeNull();
   });
 });

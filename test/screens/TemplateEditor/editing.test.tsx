@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { buildTemplate } from '../../support/labels/builders';
 import { getPreviewText, renderLabelsTab } from '../../support/labels/screenActions';
 import { renderSignedInApp } from '../../support/renderApp';
-import { enterText, openTab, pressButton, pressControl } from '../../support/userActions';
+import { openTab, pressButton, pressControl } from '../../support/userActions';
 
 async function renderEditor(templateOverrides = {}) {
   await renderLabelsTab([buildTemplate({ name: 'Small', ...templateOverrides })]);
