@@ -3,6 +3,9 @@ import { createCanvasContext } from '../createCanvasContext';
 
 const MIME_TYPES = { png: 'image/png', jpg: 'image/jpeg' };
 
+/** As on the phone. A lower quality adds ringing, which a dithering printer turns into specks. */
+const JPEG_QUALITY = 1;
+
 async function drawShapes(context: CanvasRenderingContext2D, svg: SVGSVGElement): Promise<void> {
   const { width, height } = svg.getBoundingClientRect();
   const copy = document.importNode(svg, true);
@@ -52,6 +55,6 @@ export const viewCapture: ViewCapture = {
     await drawShapes(context, svg);
     drawText(context, svg);
 
-    return context.canvas.toDataURL(MIME_TYPES[format]).replace(/^data:.*?,/, '');
+    return context.canvas.toDataURL(MIME_TYPES[format], JPEG_QUALITY).replace(/^data:.*?,/, '');
   },
 };

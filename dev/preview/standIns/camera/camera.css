@@ -14,24 +14,26 @@
   }
 
   img {
-    max-width: min(250px, 64%);
-    max-height: min(190px, 26%);
+    position: absolute;
+    inset: 0;
+    max-width: min(250px, 64vw);
+    max-height: min(190px, 21vh);
+    margin: auto;
     border-radius: 10px;
     box-shadow: 0 6px 18px rgb(0 0 0 / 30%);
     rotate: -4deg;
   }
 }
 
-/* The centre of the app's viewfinder. */
-.camera img,
+/* Just below the centre of the app's viewfinder. */
 .sample-label-button {
   position: absolute;
-  top: 43%;
+  top: 45%;
   left: 50%;
-  translate: -50% -50%;
-}
+  translate: -50%;
 
-.sample-label-button .chip {
-  padding: 13px 16px;
-  white-space: nowrap;
+  .chip {
+    padding: 13px 16px;
+    white-space: nowrap;
+  }
 }
