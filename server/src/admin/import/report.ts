@@ -37,14 +37,20 @@ function formatMappedColumns(columns: Column[]): string {
 }
 
 function formatIgnoredColumns(headers: string[], columns: Column[]): string[] {
-  const names = headers.flatMap((header, index) => {
-    if (columns.some(column => column.index === index)) {
-      return [];
-    }
-    const isUnique = header !== '' && headers.indexOf(header) === headers.lastIndexOf(header);
-    const name = header === '' ? 'unnamed' : quoteValue(header);
-    return [isUnique ? name : `${name} (column ${index + 1})`];
-  });
+  const mappedIndexes = columns.map(column => column.index);
+  const ignoredHeaders = headers.filter((_header, index) => !mappedIndexes.includes(index));
+
+  const names = ignoredHeaders
+    .filter(header => header !== '')
+    .map(header => {
+      const isRepeat = columns.some(column => column.header === header);
+      return isRepeat ? `another ${quoteValue(header)}` : quoteValue(header);
+    });
+
+  const unnamedCount = ignoredHeaders.length - names.length;
+  if (unnamedCount > 0) {
+    names.push(`${formatNumber(unnamedCount)} with no header`);
+  }
   return names.length > 0 ? [`Ignored columns: ${names.join(', ')}.`] : [];
 }
 

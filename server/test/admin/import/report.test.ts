@@ -12,7 +12,7 @@ it('lists the mapped columns with their detected formats', async () => {
 it('lists unknown, repeated and unnamed columns as ignored', async () => {
   const { stdout } = await importCsv(['code,Notes,name,name,', 'A-1,,Dock,Hub,']);
 
-  expect(stdout).toContain('Ignored columns: "Notes", "name" (column 4), unnamed (column 5).');
+  expect(stdout).toContain('Ignored columns: "Notes", another "name", 1 with no header.');
 });
 
 it('counts each fallback', async () => {
