@@ -49,18 +49,28 @@ export class AppDriver {
     await this.page.getByRole('tab', { name }).click();
   }
 
+  /** Scrolls the content at the centre of the screen until it stops growing. */
   async scrollToEnd(): Promise<void> {
-    await this.page.locator('body').hover();
-    await this.page.mouse.wheel(0, 100_000);
+    await this.page.evaluate(async () => {
+      const scrollView = document
+        .elementsFromPoint(innerWidth / 2, innerHeight / 2)
+        .find(element => getComputedStyle(element).overflowY === 'auto');
+
+      let previousHeight = 0;
+      while (scrollView && scrollView.scrollHeight !== previousHeight) {
+        previousHeight = scrollView.scrollHeight;
+        scrollView.scrollTop = previousHeight;
+        await new Promise(resolve => setTimeout(resolve, 400));
+      }
+    });
   }
 
-  /** Repeats the scroll, because a virtualised list grows as it renders and loads more rows. */
+  /** Repeats the scroll, because a list grows when its next page arrives. */
   async scrollUntilVisible(locator: Locator): Promise<void> {
     await expect(async () => {
       await this.scrollToEnd();
       await expect(locator).toBeInViewport({ timeout: 500 });
     }).toPass({ intervals: [0], timeout: LONG_TIMEOUT_MS });
-    await this.scrollToEnd();
   }
 
   async launchApp(): Promise<void> {

@@ -14,6 +14,7 @@ export default defineConfig<AppOptions & ScreenshotOptions>(baseConfig, {
   testDir: 'scenarios',
   testMatch: '*.ts',
   reporter: 'dot',
+  workers: '75%',
   use: { deviceScaleFactor: 2 },
   projects: [
     { name: 'phone', use: PHONE },

@@ -22,8 +22,10 @@ defineScenario.beforeEach(async ({ app }) => {
 });
 
 defineScenario('scan', MAIN_SCREEN, async ({ app, page }) => {
-  // The label stays in the viewfinder while the decoder is loading.
+  // After a launch on which the decoder never loads, the label stays in the viewfinder.
   await page.route('**/*.wasm', () => undefined);
+  await app.launchApp();
+  await app.openTab('Scan');
   await app.scanSampleLabel('QR');
 });
 

@@ -24,9 +24,10 @@ for (const { name, term, expectedText } of SEARCHES) {
   });
 }
 
-defineScenario('search-limit', async ({ app, page }) => {
+defineScenario('search-limit', async ({ app }) => {
   await app.searchAssets('dell');
-  await app.scrollUntilVisible(page.getByText('Showing the first 50'));
+  await app.waitForText('Showing the first 50');
+  await app.scrollToEnd();
 });
 
 defineScenario('search-selection', MAIN_SCREEN, async ({ app }) => {
