@@ -25,3 +25,9 @@ it('resolves to base64 content in the requested format', async () => {
     expect.objectContaining({ format: 'jpg', result: 'base64' }),
   );
 });
+
+it('requests the highest JPEG quality', async () => {
+  await nativeViewCapture.captureView(view, options);
+
+  expect(captureRef).toHaveBeenLastCalledWith(view, expect.objectContaining({ quality: 1 }));
+});
