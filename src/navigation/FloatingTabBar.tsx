@@ -37,7 +37,7 @@ export function FloatingTabBar({
       <View
         testID="tab-bar"
         role="tablist"
-        style={[styles.capsule, { backgroundColor: palette.card, borderColor: palette.divider }]}
+        style={[styles.capsule, { backgroundColor: palette.card, borderColor: palette.outline }]}
       >
         {state.routes.map(route => (
           <TabButton
@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     padding: 5,
     borderRadius: radii.pill,
-    borderWidth: 1,
+    borderWidth: StyleSheet.hairlineWidth,
     boxShadow: shadows.floating,
   },
 });

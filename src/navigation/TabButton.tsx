@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '../components/ui/Icon';
 import { ThemedText } from '../components/ui/ThemedText';
@@ -10,6 +10,8 @@ import type { IconName } from '../types/icon';
 
 // VoiceOver has no trait for the tab role, and would not announce a control.
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
+const NARROW_WINDOW_WIDTH = 360;
 
 const TAB_ICONS: Record<string, { regular: IconName; selected: IconName }> = {
   Dashboard: { regular: 'view-dashboard-outline', selected: 'view-dashboard' },
@@ -28,11 +30,12 @@ interface Props {
 
 export function TabButton({ name, isSelected, palette, onPress }: Props): ReactElement {
   const icon = TAB_ICONS[name]?.[isSelected ? 'selected' : 'regular'];
+  const fontSize = useWindowDimensions().width < NARROW_WINDOW_WIDTH ? 9 : 10;
   const isScanTab = name === 'Scan';
   const pillTextColor = isSelected ? palette.tones.red.text : palette.textMuted;
   const color = isScanTab ? fixedColors.onDark : pillTextColor;
   const shapeStyle = isScanTab
-    ? [styles.scanTile, isSelected && { borderColor: palette.text }]
+    ? [styles.scanTile, isSelected && [styles.scanRing, { outlineColor: palette.text }]]
     : [styles.pill, isSelected && { backgroundColor: palette.tones.red.tint }];
 
   return (
@@ -49,7 +52,7 @@ export function TabButton({ name, isSelected, palette, onPress }: Props): ReactE
           variant="small"
           numberOfLines={1}
           allowFontScaling={false}
-          style={[styles.label, { color }]}
+          style={{ color, fontSize }}
         >
           {name}
         </ThemedText>
@@ -63,13 +66,11 @@ const styles = StyleSheet.create({
   content: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 1 },
   pill: { borderRadius: radii.pill },
   scanTile: {
-    width: 54,
+    width: 50,
     alignSelf: 'center',
-    marginVertical: 1,
-    borderRadius: radii.card,
-    borderWidth: 2,
-    borderColor: fixedColors.brand,
+    marginVertical: 3,
+    borderRadius: radii.row,
     backgroundColor: fixedColors.brand,
   },
-  label: { fontSize: 10, letterSpacing: -0.1 },
+  scanRing: { outlineStyle: 'solid', outlineWidth: 1.5, outlineOffset: 1.5 },
 });

@@ -16,7 +16,7 @@ import { StatusBadge } from './StatusBadge';
 
 interface Props {
   asset: Asset;
-  /** The lines under the name. A matched serial, brand or model takes their place. */
+  /** The lines under the name. Matched fields add their own. */
   details: readonly DetailKind[];
   searchTerm?: string;
   matchedFields?: MatchedField[];
@@ -37,8 +37,6 @@ export const AssetRow = memo(function AssetRow({
 }: Props): ReactElement {
   const styles = useThemedStyles(createStyles);
   const stripeColor = accentColors[STATUS_APPEARANCES[asset.status].tone];
-  const matchedDetails = matchedFields.filter(field => field !== 'code' && field !== 'name');
-  const visibleDetails = matchedDetails.length > 0 ? matchedDetails : details;
 
   function getHighlightTerm(field: MatchedField | DetailKind): string | undefined {
     return matchedFields.some(matchedField => matchedField === field) ? searchTerm : undefined;
@@ -50,7 +48,7 @@ export const AssetRow = memo(function AssetRow({
       aria-checked={isSelected}
       onPress={() => onPress(asset)}
       onLongPress={onLongPress && (() => onLongPress(asset))}
-      style={[styles.row, isSelected && styles.selectedRow]}
+      style={styles.row}
     >
       <View style={styles.clip}>
         <View style={[styles.stripe, { backgroundColor: stripeColor }]} />
@@ -65,7 +63,7 @@ export const AssetRow = memo(function AssetRow({
           <ThemedText variant="heading" numberOfLines={2}>
             <HighlightedText text={asset.name} term={getHighlightTerm('name')} />
           </ThemedText>
-          {visibleDetails.map(kind => (
+          {selectDetails(details, matchedFields).map(kind => (
             <AssetRowDetail
               key={kind}
               asset={asset}
@@ -78,6 +76,12 @@ export const AssetRow = memo(function AssetRow({
     </Touchable>
   );
 });
+
+/** A serial tells identical items apart by itself; a brand or a model does not. */
+function selectDetails(details: Props['details'], matchedFields: MatchedField[]): DetailKind[] {
+  const matchedDetails = matchedFields.filter(field => field !== 'code' && field !== 'name');
+  return matchedDetails.includes('serial') ? matchedDetails : [...matchedDetails, ...details];
+}
 
 function CheckMark({ isChecked }: { isChecked: boolean }): ReactElement {
   const palette = usePalette();
@@ -92,7 +96,6 @@ function CheckMark({ isChecked }: { isChecked: boolean }): ReactElement {
 const createStyles = (palette: Palette) =>
   StyleSheet.create({
     row: { borderRadius: radii.row, backgroundColor: palette.card, boxShadow: shadows.card },
-    selectedRow: { boxShadow: `0 0 0 1.5px ${palette.tones.red.text}` },
     // A separate view, because clipping removes the shadow on iOS.
     clip: {
       flexDirection: 'row',

@@ -59,6 +59,8 @@ const createStyles = (palette: Palette) =>
       maxWidth: 360,
       maxHeight: '86%',
       borderRadius: radii.sheet,
+      borderWidth: StyleSheet.hairlineWidth,
+      borderColor: palette.outline,
       backgroundColor: palette.card,
     },
     content: { alignItems: 'center', gap: spacing.sm, padding: spacing.xl },

@@ -1,14 +1,18 @@
 import type { ReactElement } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { usePalette } from '../../context/ThemeContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { radii, spacing } from '../../theme/metrics';
 import type { Tone } from '../../theme/palette';
 import type { IconName } from '../../types/icon';
 import { Icon } from './Icon';
 import { TextButton } from './TextButton';
 import { ThemedText } from './ThemedText';
+
+/** A longer message would be squeezed by a button beside it. */
+const MAX_INLINE_MESSAGE_LENGTH = 60;
 
 type NoticeKind = 'info' | 'warning' | 'error';
 
@@ -22,33 +26,33 @@ interface Props {
   kind: NoticeKind;
   message: string;
   action?: { label: string; onPress: () => void };
-  style?: StyleProp<ViewStyle>;
 }
 
 /** An inline message beside content that stays on screen. */
-export function Notice({ kind, message, action, style }: Props): ReactElement {
+export function Notice({ kind, message, action }: Props): ReactElement {
   const { icon, tone } = APPEARANCES[kind];
   const colors = usePalette().tones[tone];
+  const isActionBelow = useIsLargeText() || message.length > MAX_INLINE_MESSAGE_LENGTH;
+  const button = action && <TextButton label={action.label} onPress={action.onPress} />;
   useAnnouncement(message);
 
   return (
-    <View style={[styles.notice, { backgroundColor: colors.tint }, style]}>
-      <Icon name={icon} color={colors.text} />
-      <ThemedText role="alert" variant="label" style={[styles.message, { color: colors.text }]}>
-        {message}
-      </ThemedText>
-      {action && <TextButton label={action.label} onPress={action.onPress} />}
+    <View style={[styles.notice, { backgroundColor: colors.tint }]}>
+      <View style={styles.row}>
+        <Icon name={icon} color={colors.text} />
+        <ThemedText role="alert" variant="label" style={[styles.message, { color: colors.text }]}>
+          {message}
+        </ThemedText>
+        {!isActionBelow && button}
+      </View>
+      {isActionBelow && button && <View style={styles.actionRow}>{button}</View>}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  notice: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.md,
-    borderRadius: radii.control,
-  },
+  notice: { paddingHorizontal: spacing.md, borderRadius: radii.control },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   message: { flex: 1, paddingVertical: 14 },
+  actionRow: { alignItems: 'flex-end', marginTop: -spacing.lg },
 });

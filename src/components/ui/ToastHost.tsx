@@ -6,7 +6,7 @@ import { type Toast, useLatestToast } from '../../context/ToastContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { usePresenceAnimation } from '../../hooks/usePresenceAnimation';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
-import { contentColumn, radii, shadows, spacing } from '../../theme/metrics';
+import { radii, shadows, spacing } from '../../theme/metrics';
 import type { Palette, Tone } from '../../theme/palette';
 import type { IconName } from '../../types/icon';
 import { IconTile } from './IconTile';
@@ -44,7 +44,7 @@ export function ToastHost(): ReactElement | null {
   return (
     <Animated.View style={[styles.host, { top, opacity, transform: [{ translateY }] }]}>
       <View style={styles.toast}>
-        <IconTile icon={icon} tone={tone} />
+        <IconTile icon={icon} tone={tone} size={28} />
         <ThemedText role="alert" variant="label" style={styles.message}>
           {toast.message}
         </ThemedText>
@@ -55,18 +55,25 @@ export function ToastHost(): ReactElement | null {
 
 const createStyles = (palette: Palette) =>
   StyleSheet.create({
-    host: { position: 'absolute', left: spacing.md, right: spacing.md, pointerEvents: 'none' },
+    host: {
+      position: 'absolute',
+      left: spacing.md,
+      right: spacing.md,
+      alignItems: 'center',
+      pointerEvents: 'none',
+    },
     toast: {
-      ...contentColumn,
+      maxWidth: '100%',
       flexDirection: 'row',
       alignItems: 'center',
-      gap: spacing.md,
-      padding: 10,
+      gap: 10,
+      padding: spacing.sm,
+      paddingRight: spacing.lg,
       borderRadius: radii.row,
       borderWidth: 1,
       borderColor: palette.outline,
       backgroundColor: palette.card,
       boxShadow: shadows.floating,
     },
-    message: { flex: 1, fontSize: 14 },
+    message: { flexShrink: 1, fontSize: 14 },
   });

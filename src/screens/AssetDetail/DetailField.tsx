@@ -10,6 +10,9 @@ import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/metrics';
 import type { IconName } from '../../types/icon';
 
+/** A longer value would wrap to three lines or more in half a card. */
+const MAX_HALF_WIDTH_LENGTH = 30;
+
 export interface FieldProps {
   label: string;
   value: string | null;
@@ -30,7 +33,8 @@ interface Props extends FieldProps {
 
 export function DetailField({ label, value, variant = 'body', action }: Props): ReactElement {
   const linkColor = usePalette().tones.navy.text;
-  const style = [styles.field, !useIsLargeText() && styles.column];
+  const isFullWidth = useIsLargeText() || (value ?? '').length > MAX_HALF_WIDTH_LENGTH;
+  const style = [styles.field, isFullWidth && styles.fullWidth];
   const caption = (
     <ThemedText variant="small" color="textMuted">
       {label}
@@ -69,18 +73,21 @@ export function DetailField({ label, value, variant = 'body', action }: Props): 
   );
 }
 
-/** Sets fields side by side, or one under the other at large text sizes. */
 export function FieldRow({ children }: PropsWithChildren): ReactElement {
-  const flexDirection = useIsLargeText() ? 'column' : 'row';
-
-  return <View style={[styles.row, { flexDirection }]}>{children}</View>;
+  return <View style={styles.row}>{children}</View>;
 }
 
 const styles = StyleSheet.create({
   // The negative margin offsets the padding that makes each field a full touch target.
-  row: { gap: spacing.md, marginVertical: -spacing.xs },
-  field: { minHeight: MIN_TOUCH_SIZE, gap: 3, paddingVertical: spacing.xs },
-  column: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md, marginVertical: -spacing.xs },
+  field: {
+    flexGrow: 1,
+    flexBasis: '34%',
+    minHeight: MIN_TOUCH_SIZE,
+    gap: 3,
+    paddingVertical: spacing.xs,
+  },
+  fullWidth: { flexBasis: '100%' },
   valueRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   value: { flexShrink: 1 },
 });

@@ -36,5 +36,5 @@ export function WarrantySection({ warrantyEnd }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  badge: { flexDirection: 'row', alignItems: 'center' },
+  badge: { flexShrink: 1, flexDirection: 'row', alignItems: 'center' },
 });

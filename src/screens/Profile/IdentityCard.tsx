@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { GradientFill } from '../../components/ui/GradientFill';
 import { ThemedText } from '../../components/ui/ThemedText';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { radii, spacing } from '../../theme/metrics';
 import { fixedColors } from '../../theme/palette';
 import type { Profile } from '../../types/api';
@@ -12,15 +13,19 @@ interface Props {
 }
 
 export function IdentityCard({ profile }: Props): ReactElement {
+  const isLargeText = useIsLargeText();
+
   return (
     <View style={styles.card}>
       <GradientFill startColor={fixedColors.brand} endColor={fixedColors.brandDeep} />
       <View style={styles.ring} />
-      <View aria-hidden style={styles.avatar}>
-        <ThemedText variant="title" allowFontScaling={false} style={styles.initials}>
-          {extractInitials(profile.displayName)}
-        </ThemedText>
-      </View>
+      {!isLargeText && (
+        <View aria-hidden style={styles.avatar}>
+          <ThemedText variant="title" allowFontScaling={false} style={styles.initials}>
+            {extractInitials(profile.displayName)}
+          </ThemedText>
+        </View>
+      )}
       <View style={styles.names}>
         <ThemedText variant="title" style={styles.text}>
           {profile.displayName}
