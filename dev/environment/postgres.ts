@@ -5,6 +5,8 @@ import { Client, escapeIdentifier, type QueryResult } from 'pg';
 
 import { SetupError } from './SetupError';
 
+const EXAMPLE_URL = 'postgresql://user:password@host:5432/postgres';
+
 /** pg defaults to TCP, where Debian asks for a password; psql defaults to the Unix socket. */
 function getDefaultHost(port: string): string {
   const hasSocket = (directory: string) => existsSync(`${directory}/.s.PGSQL.${port}`);
@@ -15,6 +17,9 @@ function getDefaultHost(port: string): string {
 function getMaintenanceUrl(): URL {
   const { env } = process;
   if (env.DATABASE_URL) {
+    if (!URL.canParse(env.DATABASE_URL)) {
+      throw new SetupError(`DATABASE_URL must be a URL such as ${EXAMPLE_URL}`);
+    }
     return new URL(env.DATABASE_URL);
   }
 
@@ -36,7 +41,7 @@ async function runStatement(sql: string, values?: string[]): Promise<QueryResult
     const reason = error instanceof Error && error.message ? error.message : 'no connection';
     throw new SetupError(
       `Cannot use PostgreSQL (${reason}). Start it, or set DATABASE_URL to ` +
-        'postgresql://user:password@host:5432/postgres for a role with CREATEDB and CREATEROLE.',
+        `${EXAMPLE_URL} for a role with CREATEDB and CREATEROLE.`,
     );
   } finally {
     await client.end();
