@@ -47,7 +47,7 @@ export function createLabelLayout(
   };
 }
 
-/** Lays out a picture of the design itself, with the placeholder code if it refuses the real one. */
+/** For template previews: uses the placeholder code if `design` cannot encode `content.code`. */
 export function createSampleLayout(design: LabelDesign, content: LabelContent): LabelLayout {
   const code = canEncode(design.codeType, content.code) ? content.code : PLACEHOLDER_ASSET.code;
 

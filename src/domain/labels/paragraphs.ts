@@ -41,7 +41,7 @@ interface ParagraphConstraints {
   maxLineCount: number;
 }
 
-/** Returns single-line text for each source that has a value. SVG cannot hold control characters. */
+/** Returns one line per source that has a value, without control characters, which SVG forbids. */
 export function getTextItems(content: LabelContent, sources: TextSource[]): TextItem[] {
   return sources
     .map(source => ({

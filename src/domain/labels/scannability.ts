@@ -6,7 +6,7 @@ export const MAX_CODE128_LENGTH = 40;
 
 const PRINTABLE_ASCII_PATTERN = /^[\x20-\x7e]+$/;
 
-export type RefusalReason = 'tooLong' | 'unsupportedCharacter';
+type RefusalReason = 'tooLong' | 'unsupportedCharacter';
 
 /** Lists the codes that will not scan. A code that it does not list scans. */
 export interface ScannabilityReport {

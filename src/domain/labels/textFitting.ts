@@ -65,13 +65,14 @@ function fitItems(
 
 /** Omits items from the end until the rest fit. The code is omitted only if it cannot fit alone. */
 function selectFittingItems(items: TextItem[], area: Size): TextItem[] {
-  const canFit = (candidates: TextItem[]) =>
+  const canFitItems = (candidates: TextItem[]) =>
     fitItems(candidates, area, 0, [MINIMUM_ATTEMPT]) !== null;
-  if (items.length === 0 || canFit(items)) {
+
+  if (items.length === 0 || canFitItems(items)) {
     return items;
   }
 
-  const oversizedCode = items.find(item => item.source === 'code' && !canFit([item]));
+  const oversizedCode = items.find(item => item.source === 'code' && !canFitItems([item]));
   const omittedItem = oversizedCode ?? items.filter(item => item.source !== 'code').at(-1);
   const remainingItems = items.filter(item => item !== omittedItem);
   return selectFittingItems(remainingItems, area);

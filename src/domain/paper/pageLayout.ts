@@ -3,7 +3,7 @@ import { countCells, getCellBox, getCellGrid } from './cellGrid';
 import type { Paper } from './paper';
 import { fitsPaper } from './paperFit';
 
-export interface PageLayoutOptions {
+interface PageLayoutOptions {
   paper: Paper;
   labelSize: Size;
   labelCount: number;
@@ -13,7 +13,7 @@ export interface PageLayoutOptions {
   sheetOffset: Point;
 }
 
-export interface LabelPlacement extends Box {
+interface LabelPlacement extends Box {
   pageIndex: number;
 }
 

@@ -17,7 +17,7 @@ export function getPaper(paperId: string | null): Paper {
   return PAPERS.find(paper => paper.id === paperId) ?? LABEL_PRINTER;
 }
 
-export interface SizePreset extends Size {
+interface SizePreset extends Size {
   name: string;
 }
 

@@ -11,7 +11,7 @@ export interface TemplateDraft extends Omit<TemplateValues, 'widthMm' | 'heightM
 /** The controls for the other keys offer only valid values. */
 export type DraftErrors = Partial<Record<'name' | 'widthMm' | 'heightMm' | 'fields', string>>;
 
-export interface DraftValidation {
+interface DraftValidation {
   errors: DraftErrors;
   /** Null when the label cannot be drawn. An invalid name does not affect it. */
   design: LabelDesign | null;

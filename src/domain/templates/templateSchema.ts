@@ -3,7 +3,7 @@ import Joi from 'joi';
 import { CODE_TYPES, LABEL_FIELDS, type LabelDesign, type StoredTemplate } from './labelTemplate';
 import { MAX_NAME_LENGTH } from './templateNames';
 
-export const SIZE_RANGE_MM = { min: 20, max: 150 } as const;
+const SIZE_RANGE_MM = { min: 20, max: 150 } as const;
 export const FONT_SCALE_RANGE = { min: 0.8, max: 1.5 } as const;
 export const MAX_FIELD_COUNT = 5;
 

@@ -29,7 +29,8 @@ function describeJob({
     return null;
   }
 
-  const output = `${formatCount(labelCount, 'label')} on ${formatCount(pageLayout.pageCount, 'page')}`;
+  const { pageCount } = pageLayout;
+  const output = `${formatCount(labelCount, 'label')} on ${formatCount(pageCount, 'page')}`;
   if (skippedAssetCount === 0) {
     return output;
   }

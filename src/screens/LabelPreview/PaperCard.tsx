@@ -24,9 +24,9 @@ interface Props {
 }
 
 function describeOversize({ design, paper }: PrintJob): string {
-  const { cellSize } = getCellGrid(paper, design);
+  const cellSize = formatSize(getCellGrid(paper, design).cellSize);
 
-  return `This label is ${formatSize(design)}, but ${paper.name} labels are ${formatSize(cellSize)}.`;
+  return `This label is ${formatSize(design)}, but ${paper.name} labels are ${cellSize}.`;
 }
 
 export function PaperCard(props: Props): ReactElement {

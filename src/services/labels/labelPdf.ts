@@ -17,7 +17,7 @@ const POINTS_PER_MM = 72 / 25.4;
 const CUT_LINE_WIDTH_POINTS = 0.25;
 const CUT_LINE_GREY_LEVEL = 0.7;
 
-export interface LabelPdf {
+interface LabelPdf {
   /** Fills the next `copyCount` placements. The image is embedded once. */
   addLabel: (base64Jpeg: string, copyCount: number) => Promise<void>;
   encodeAsBase64: () => Promise<string>;

@@ -14,7 +14,7 @@ export interface TemplateList {
 }
 
 /** Each method resolves to the list that storage then holds. */
-export interface TemplateRepository {
+interface TemplateRepository {
   loadTemplates: () => Promise<TemplateList>;
   saveTemplate: (template: StoredTemplate) => Promise<TemplateList>;
   deleteTemplate: (templateId: string) => Promise<TemplateList>;

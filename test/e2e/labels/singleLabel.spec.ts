@@ -24,6 +24,14 @@ test('the printed PDF decodes to the asset code', async ({ app }) => {
   expect(await decodePdfValues(pdf, 300)).toEqual([code]);
 });
 
+test('each printed copy decodes to the asset code', async ({ app }) => {
+  await app.pressButton('Increase copies');
+
+  const pdf = await printPdf(app);
+
+  expect(await decodePdfValues(pdf, 300)).toEqual([code, code]);
+});
+
 test('the shared PNG is the same in the dark theme', async ({ app, page }) => {
   const lightPng = await sharePng(app);
   await page.emulateMedia({ colorScheme: 'dark' });
