@@ -1,36 +1,27 @@
-import { spawn } from 'node:child_process';
+import { execFile, spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
 import path from 'node:path';
-
-import { build, preview } from 'vite';
+import { promisify } from 'node:util';
 
 import { probePort, waitForResponse } from '../environment/ports';
 import { SERVER_DIRECTORY } from '../environment/serverCommands';
 
-const VITE_CONFIG_PATH = path.resolve(__dirname, '../preview/vite.config.mts');
+const HOST = '127.0.0.1';
+const PREVIEW_DIRECTORY = path.resolve(__dirname, '../preview');
+const VITE_EXECUTABLE = path.resolve(__dirname, '../../node_modules/.bin/vite');
 
-export interface RunningServer {
+interface RunningServer {
   url: string;
   stop: () => Promise<void>;
 }
 
-export async function startApiServer(databaseUrl: string): Promise<RunningServer> {
-  const port = await probePort(0);
-  const url = `http://127.0.0.1:${port}`;
-
-  const child = spawn(process.execPath, ['--import', 'tsx', 'src/main.ts'], {
-    cwd: SERVER_DIRECTORY,
-    env: {
-      ...process.env,
-      DATABASE_URL: databaseUrl,
-      HOST: '127.0.0.1',
-      PORT: String(port),
-      LOG_LEVEL: 'error',
-    },
-    stdio: 'inherit',
-  });
+/** Waits for `healthPath` to respond, and stops the process if it never does. */
+async function waitForServer(
+  child: ChildProcess,
+  port: string,
+  healthPath: string,
+): Promise<RunningServer> {
+  const url = `http://${HOST}:${port}`;
   const exitPromise = once(child, 'exit');
 
   async function stopServer(): Promise<void> {
@@ -39,7 +30,7 @@ export async function startApiServer(databaseUrl: string): Promise<RunningServer
   }
 
   try {
-    await waitForResponse(`${url}/health`);
+    await waitForResponse(`${url}${healthPath}`);
   } catch (error) {
     await stopServer();
     throw error;
@@ -47,29 +38,44 @@ export async function startApiServer(databaseUrl: string): Promise<RunningServer
   return { url, stop: stopServer };
 }
 
-/** Builds the preview in production mode and serves it in front of the API at `apiUrl`. */
-export async function startPreviewServer(apiUrl: string): Promise<RunningServer> {
-  // The Vite configuration reads its proxy target from the environment.
-  process.env.API_URL = apiUrl;
-
-  const outputDirectory = await mkdtemp(path.join(tmpdir(), 'tagbeam-preview-'));
-  const config = {
-    configFile: VITE_CONFIG_PATH,
-    build: { outDir: outputDirectory, emptyOutDir: false },
-  };
-  await build(config);
-
-  const port = await probePort(0);
-  const server = await preview({
-    ...config,
-    preview: { host: '127.0.0.1', port, strictPort: true },
+export async function startApiServer(databaseUrl: string): Promise<RunningServer> {
+  const port = String(await probePort(0));
+  const child = spawn(process.execPath, ['--import', 'tsx', 'src/main.ts'], {
+    cwd: SERVER_DIRECTORY,
+    env: { ...process.env, DATABASE_URL: databaseUrl, HOST, PORT: port, LOG_LEVEL: 'error' },
+    stdio: 'inherit',
   });
 
-  return {
-    url: `http://127.0.0.1:${port}`,
-    stop: async () => {
-      await server.close();
-      await rm(outputDirectory, { recursive: true });
-    },
-  };
+  return waitForServer(child, port, '/health');
+}
+
+export async function buildPreview(outputDirectory: string): Promise<void> {
+  await promisify(execFile)(VITE_EXECUTABLE, ['build', '--outDir', outputDirectory], {
+    cwd: PREVIEW_DIRECTORY,
+  });
+}
+
+export async function startPreviewServer(
+  buildDirectory: string,
+  apiUrl: string,
+): Promise<RunningServer> {
+  const port = String(await probePort(0));
+  const args = [
+    'preview',
+    '--outDir',
+    buildDirectory,
+    '--host',
+    HOST,
+    '--port',
+    port,
+    '--strictPort',
+  ];
+  const child = spawn(VITE_EXECUTABLE, args, {
+    cwd: PREVIEW_DIRECTORY,
+    env: { ...process.env, API_URL: apiUrl },
+    // Vite exits when its standard input ends, so it gets a pipe that stays open.
+    stdio: ['pipe', 'inherit', 'inherit'],
+  });
+
+  return waitForServer(child, port, '/api/health');
 }
