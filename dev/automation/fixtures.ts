@@ -15,7 +15,7 @@ export const test = base.extend<AppOptions & { app: AppDriver }>({
     const uncaughtErrors: Error[] = [];
     page.on('pageerror', error => uncaughtErrors.push(error));
 
-    const appUrl = `${getRunUrl('E2E_PREVIEW_URL')}/app.html?textScale=${textScale}`;
+    const appUrl = `${getRunUrl('E2E_PREVIEW_URL')}/app?textScale=${textScale}`;
     await provideFixture(new AppDriver(page, appUrl));
 
     expect(uncaughtErrors).toEqual([]);

@@ -30,7 +30,11 @@ textarea {
   outline: none;
 }
 
-/* A page cannot set env(safe-area-inset-*), so the frame overrides the padding that reads it. */
+/* A page cannot set env(safe-area-inset-*), so these override the padding that reads it. */
+[style*='safe-area-inset'] {
+  padding-top: max(env(safe-area-inset-top), 12px) !important;
+}
+
 .framed [style*='safe-area-inset'] {
   padding: 47px 0 34px !important;
 }

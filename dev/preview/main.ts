@@ -1,8 +1,13 @@
 const wideWindowQuery = matchMedia('(min-width: 860px) and (min-height: 500px)');
 
-wideWindowQuery.addEventListener('change', () => location.reload());
+/** The path /app shows the app alone in a window of any size. */
+const allowsFrame = location.pathname === '/';
 
-if (wideWindowQuery.matches) {
+if (allowsFrame) {
+  wideWindowQuery.addEventListener('change', () => location.reload());
+}
+
+if (allowsFrame && wideWindowQuery.matches) {
   void import('./frameEntry');
 } else {
   void import('./appEntry');

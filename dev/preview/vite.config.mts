@@ -1,5 +1,3 @@
-import { fileURLToPath } from 'node:url';
-
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
 
@@ -9,13 +7,7 @@ const extensions = ['.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
 // react-native-qrcode-svg publishes JSX in .js files.
 const moduleTypes = { '.js': 'jsx' } as const;
 
-function resolvePath(relativePath: string): string {
-  return fileURLToPath(new URL(relativePath, import.meta.url));
-}
-
 export default defineConfig(({ mode }) => ({
-  root: resolvePath('.'),
-  appType: 'mpa',
   logLevel: 'warn',
   clearScreen: false,
   plugins: [react()],
@@ -26,7 +18,7 @@ export default defineConfig(({ mode }) => ({
     target: 'esnext',
     reportCompressedSize: false,
     chunkSizeWarningLimit: 5000,
-    rolldownOptions: { input: [resolvePath('index.html'), resolvePath('app.html')], moduleTypes },
+    rolldownOptions: { moduleTypes },
   },
   server: {
     // The API sends no CORS headers, since a phone needs none.

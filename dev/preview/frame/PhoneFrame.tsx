@@ -19,7 +19,7 @@ export function PhoneFrame(): ReactElement {
 
   return (
     <div className="phone" style={{ transform: `scale(${scale})` }}>
-      <iframe title="Tagbeam" src="/app.html" {...SCREEN_SIZE} />
+      <iframe title="Tagbeam" src="/app" {...SCREEN_SIZE} />
       <div className="phone-status-bar" aria-hidden>
         <span>9:41</span>
         <span className="phone-sensor" />

@@ -21,7 +21,7 @@ export function CameraView({
 }: CameraViewProps): ReactElement {
   const videoRef = useRef<HTMLVideoElement>(null);
   const imageRef = useRef<HTMLImageElement>(null);
-  const webcamStatus = useWebcam(videoRef);
+  const webcamStatus = useWebcam(videoRef, isActive);
   const { cameraImageUrl } = useSimulatorState();
 
   const reportReady = useEffectEvent(() => onReady({ hasTorch: true }));

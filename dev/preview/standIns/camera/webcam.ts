@@ -20,11 +20,19 @@ export async function isWebcamDenied(): Promise<boolean> {
   }
 }
 
-/** Plays the webcam in the video element while the component is mounted. */
-export function useWebcam(videoRef: RefObject<HTMLVideoElement | null>): WebcamStatus {
+/** Plays the webcam in the video element while `isActive` is true. */
+export function useWebcam(
+  videoRef: RefObject<HTMLVideoElement | null>,
+  isActive: boolean,
+): WebcamStatus {
   const [status, setStatus] = useState<WebcamStatus>('starting');
 
   useEffect(() => {
+    if (!isActive) {
+      return;
+    }
+
+    // Missing, busy and denied webcams all leave the sample labels as the only source.
     const streamPromise = openWebcam().catch(() => null);
 
     void streamPromise.then(stream => {
@@ -35,7 +43,7 @@ export function useWebcam(videoRef: RefObject<HTMLVideoElement | null>): WebcamS
     });
 
     return () => void streamPromise.then(stream => stream && closeWebcam(stream));
-  }, [videoRef]);
+  }, [videoRef, isActive]);
 
   return status;
 }
