@@ -1,27 +1,32 @@
-import { execFile, spawn, type ChildProcess } from 'node:child_process';
+import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
-import { promisify } from 'node:util';
 
 import { probePort, waitForResponse } from '../environment/ports';
 import { SERVER_DIRECTORY } from '../environment/serverCommands';
 
-const HOST = '127.0.0.1';
 const PREVIEW_DIRECTORY = path.resolve(__dirname, '../preview');
-const VITE_EXECUTABLE = path.resolve(__dirname, '../../node_modules/.bin/vite');
 
 interface RunningServer {
   url: string;
   stop: () => Promise<void>;
 }
 
-/** Waits for `healthPath` to respond, and stops the process if it never does. */
-async function waitForServer(
-  child: ChildProcess,
-  port: string,
-  healthPath: string,
-): Promise<RunningServer> {
-  const url = `http://${HOST}:${port}`;
+export async function startApiServer(databaseUrl: string): Promise<RunningServer> {
+  const port = await probePort(0);
+  const url = `http://127.0.0.1:${port}`;
+
+  const child = spawn(process.execPath, ['--import', 'tsx', 'src/main.ts'], {
+    cwd: SERVER_DIRECTORY,
+    env: {
+      ...process.env,
+      DATABASE_URL: databaseUrl,
+      HOST: '127.0.0.1',
+      PORT: String(port),
+      LOG_LEVEL: 'error',
+    },
+    stdio: 'inherit',
+  });
   const exitPromise = once(child, 'exit');
 
   async function stopServer(): Promise<void> {
@@ -30,7 +35,7 @@ async function waitForServer(
   }
 
   try {
-    await waitForResponse(`${url}${healthPath}`);
+    await waitForResponse(`${url}/health`);
   } catch (error) {
     await stopServer();
     throw error;
@@ -38,44 +43,28 @@ async function waitForServer(
   return { url, stop: stopServer };
 }
 
-export async function startApiServer(databaseUrl: string): Promise<RunningServer> {
-  const port = String(await probePort(0));
-  const child = spawn(process.execPath, ['--import', 'tsx', 'src/main.ts'], {
-    cwd: SERVER_DIRECTORY,
-    env: { ...process.env, DATABASE_URL: databaseUrl, HOST, PORT: port, LOG_LEVEL: 'error' },
-    stdio: 'inherit',
-  });
-
-  return waitForServer(child, port, '/health');
+/** A static import would make tsx transpile Vite, which then writes a broken bundle. */
+function loadVite() {
+  return import('vite');
 }
 
 export async function buildPreview(outputDirectory: string): Promise<void> {
-  await promisify(execFile)(VITE_EXECUTABLE, ['build', '--outDir', outputDirectory], {
-    cwd: PREVIEW_DIRECTORY,
-  });
+  const { build } = await loadVite();
+  await build({ root: PREVIEW_DIRECTORY, build: { outDir: outputDirectory, emptyOutDir: false } });
 }
 
 export async function startPreviewServer(
   buildDirectory: string,
   apiUrl: string,
 ): Promise<RunningServer> {
-  const port = String(await probePort(0));
-  const args = [
-    'preview',
-    '--outDir',
-    buildDirectory,
-    '--host',
-    HOST,
-    '--port',
-    port,
-    '--strictPort',
-  ];
-  const child = spawn(VITE_EXECUTABLE, args, {
-    cwd: PREVIEW_DIRECTORY,
-    env: { ...process.env, API_URL: apiUrl },
-    // Vite exits when its standard input ends, so it gets a pipe that stays open.
-    stdio: ['pipe', 'inherit', 'inherit'],
+  const { preview } = await loadVite();
+  const port = await probePort(0);
+  const server = await preview({
+    root: PREVIEW_DIRECTORY,
+    build: { outDir: buildDirectory },
+    server: { proxy: { '/api': { target: apiUrl } } },
+    preview: { host: '127.0.0.1', port, strictPort: true },
   });
 
-  return waitForServer(child, port, '/api/health');
+  return { url: `http://127.0.0.1:${port}`, stop: () => server.close() };
 }
