@@ -14,6 +14,7 @@ export async function stallRequests(page: Page, apiPath: string): Promise<void> 
   await page.route(matchApiPath(apiPath), () => undefined);
 }
 
+/** Has the effect of the preview's "Camera permission" switch. The app must be launched. */
 export async function denyCameraPermission(page: Page): Promise<void> {
   await page.evaluate(() => window.simulator?.setState({ cameraPermission: 'denied' }));
 }

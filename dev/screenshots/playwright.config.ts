@@ -14,7 +14,6 @@ export default defineConfig<AppOptions & ScreenshotOptions>(baseConfig, {
   testDir: 'scenarios',
   testMatch: '*.ts',
   reporter: 'dot',
-  workers: '75%',
   use: { deviceScaleFactor: 2 },
   projects: [
     { name: 'phone', use: PHONE },
