@@ -31,7 +31,7 @@ async function runAndCommit<Result>(
 
 function rejectOnConnectionLoss(client: pg.Client): Promise<never> {
   return new Promise((_resolve, reject) => {
-    client.once('error', error => {
+    client.once('error', (error: Error) => {
       reject(
         new CommandError(
           `Lost the connection to PostgreSQL (${error.message}). Run the command again.`,
