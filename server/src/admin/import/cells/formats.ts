@@ -1,22 +1,26 @@
 import type { Cell } from '../readers/Sheet.js';
 import { DECIMAL_SEPARATORS, formatCost, parseCost, type DecimalSeparator } from './cost.js';
-import type { DateOrder } from './date.js';
+import { DATE_ORDERS, type DateOrder } from './date.js';
 import { FormatDetector, type CellFormat } from './FormatDetector.js';
 
-/** Nearly every date such as 31/12/23 is also valid year-first, so that order must be asked for. */
-const DETECTABLE_DATE_ORDERS: DateOrder[] = ['day-first', 'month-first'];
+/** Nearly every date such as 31/12/23 is valid year-first, but only 24-03-01 may be meant so. */
+const ISO_STYLE_PATTERN = /^\d+-\d\d-\d\d/;
 
 /** `fixedOrder` comes from --date-order. */
 export function createDateDetector(
   parseInOrder: (text: string, order: DateOrder) => string | undefined,
   fixedOrder: DateOrder | undefined,
 ): FormatDetector {
-  const orders = fixedOrder ? [fixedOrder] : DETECTABLE_DATE_ORDERS;
+  const orders = fixedOrder ? [fixedOrder] : DATE_ORDERS;
 
   const formats = orders.map<CellFormat>(order => ({
     description: order,
     option: `--date-order ${order}`,
-    parse: cell => parseInOrder(getNumericText(cell), order),
+    parse: cell => {
+      const text = getNumericText(cell);
+      const isPlausible = fixedOrder || order !== 'year-first' || ISO_STYLE_PATTERN.test(text);
+      return isPlausible ? parseInOrder(text, order) : undefined;
+    },
   }));
   return new FormatDetector('date', formats);
 }

@@ -48,6 +48,12 @@ describe('date order', () => {
     );
   });
 
+  it('is asked for when a date with hyphens may start with its year', async () => {
+    const { stderr } = await importColumn('purchase_date', ['24-03-01']);
+
+    expect(stderr).toContain('Pass --date-order day-first or --date-order year-first.');
+  });
+
   it('is set by --date-order', async () => {
     const { values } = await importColumn(
       'purchase_date',
