@@ -2,7 +2,7 @@ import iconFontUrl from '@react-native-vector-icons/material-design-icons/fonts/
 
 import { fonts } from '../../src/theme/typography';
 
-export const textFonts = Object.values(fonts).map(family => ({
+const textFonts = Object.values(fonts).map(family => ({
   family,
   url: new URL(`../../src/assets/fonts/${family}.ttf`, import.meta.url).href,
 }));

@@ -1,7 +1,7 @@
 import { featuredAssets } from './featuredAssets';
 
 /** The supported symbologies, by their bwip-js encoder names. */
-export type Symbology = 'qrcode' | 'code128' | 'code39' | 'ean13' | 'ean8' | 'upca' | 'datamatrix';
+type Symbology = 'qrcode' | 'code128' | 'code39' | 'ean13' | 'ean8' | 'upca' | 'datamatrix';
 
 export interface SampleLabel {
   title: string;

@@ -6,7 +6,6 @@ type QueryOf<Operation extends keyof operations> = NonNullable<
 >;
 
 export type Asset = Schemas['Asset'];
-export type AssetCondition = Schemas['AssetCondition'];
 export type AssetListResponse = Schemas['AssetListResponse'];
 export type AssetStatus = Schemas['AssetStatus'];
 export type ErrorResponse = Schemas['ErrorResponse'];

@@ -3,7 +3,7 @@ import type { Asset, Profile } from '../../src/types/api';
 export const SERVER_URL = 'https://assets.example.com';
 export const PASSWORD = 'fake-api-password';
 
-export function buildProfile(overrides: Partial<Profile> = {}): Profile {
+function buildProfile(overrides: Partial<Profile> = {}): Profile {
   return {
     userId: 'user-sam',
     orgId: 'org-northgate',

@@ -13,7 +13,7 @@ export const dateSchema = z.iso
   .date()
   .refine(value => !value.startsWith('0000'), 'Invalid date: the first year is 0001');
 
-export const errorCodeSchema = z
+const errorCodeSchema = z
   .enum([
     'invalid_request',
     'invalid_credentials',
@@ -36,4 +36,3 @@ export const errorResponseSchema = z
   .meta({ id: 'ErrorResponse' });
 
 export type ErrorCode = z.infer<typeof errorCodeSchema>;
-export type ErrorResponse = z.infer<typeof errorResponseSchema>;

@@ -19,7 +19,6 @@ interface Props extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   error?: string;
   /** Marks the field when its message is shown elsewhere, as under a row of fields. */
   isInvalid?: boolean;
-  onBlur?: () => void;
   ref?: Ref<TextInput>;
 }
 
@@ -29,7 +28,6 @@ export function TextField({
   accessory,
   error,
   isInvalid = error !== undefined,
-  onBlur,
   ...inputProps
 }: Props): ReactElement {
   const palette = usePalette();
@@ -40,11 +38,6 @@ export function TextField({
   const accentColor = palette.tones[isInvalid ? 'red' : 'navy'].text;
   const borderColor = isFocused || isInvalid ? accentColor : palette.inputBorder;
   const focusRing = isFocused && { boxShadow: `0 0 0 1px ${accentColor}` };
-
-  function handleBlur(): void {
-    setIsFocused(false);
-    onBlur?.();
-  }
 
   return (
     <View style={styles.field}>
@@ -57,7 +50,7 @@ export function TextField({
           aria-label={label}
           placeholderTextColor={palette.textMuted}
           onFocus={() => setIsFocused(true)}
-          onBlur={handleBlur}
+          onBlur={() => setIsFocused(false)}
           style={styles.input}
           {...inputProps}
         />

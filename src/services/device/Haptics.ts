@@ -1,4 +1,4 @@
-export type HapticFeedback = 'selection' | 'success' | 'warning';
+type HapticFeedback = 'selection' | 'success' | 'warning';
 
 export interface Haptics {
   playFeedback: (feedback: HapticFeedback) => void;

@@ -1,4 +1,4 @@
-export interface PrintRequest {
+interface PrintRequest {
   /** A path returned by `TemporaryFiles.writeFile`. */
   filePath: string;
   jobName: string;

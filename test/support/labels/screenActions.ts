@@ -7,7 +7,7 @@ import { renderSignedInApp } from '../renderApp';
 import { openTab, pressButton, pressControl } from '../userActions';
 import { serialiseTemplates, TEMPLATES_STORAGE_KEY } from './builders';
 
-export function renderAppWithTemplates(records: unknown[], assets = [buildAsset()]) {
+function renderAppWithTemplates(records: unknown[], assets = [buildAsset()]) {
   const dependencies = createFakeDependencies({ assets });
   dependencies.keyValueStorage.items.set(TEMPLATES_STORAGE_KEY, serialiseTemplates(records));
   return renderSignedInApp(dependencies);
@@ -38,7 +38,7 @@ export async function renderLabelPreview({ assets = [buildAsset()], template = u
   return dependencies;
 }
 
-export function selectOption(name: string) {
+function selectOption(name: string) {
   return pressControl('radio', new RegExp(`^${name},`));
 }
 
