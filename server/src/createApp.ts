@@ -2,7 +2,10 @@ import express, { type Express } from 'express';
 import helmet from 'helmet';
 import type { Logger } from 'pino';
 import type { Database } from './database/database.js';
-import { type AppAssociation, createAppAssociationRouter } from './features/appAssociation/router.js';
+import {
+  type AppAssociation,
+  createAppAssociationRouter,
+} from './features/appAssociation/router.js';
 import { createAssetsRouter } from './features/assets/router.js';
 import { createAuthentication } from './features/auth/authentication.js';
 import { createAuthRouter } from './features/auth/router.js';
@@ -11,7 +14,12 @@ import { createHealthRouter } from './features/health/router.js';
 import { createProfileRouter } from './features/profile/router.js';
 import { createStatsRouter } from './features/stats/router.js';
 import { handleError } from './middleware/errorHandler.js';
-import { disableCaching, rejectUnknownPath, rejectWrites, requireHttps } from './middleware/guards.js';
+import {
+  disableCaching,
+  rejectUnknownPath,
+  rejectWrites,
+  requireHttps,
+} from './middleware/guards.js';
 import { createRequestLogger } from './middleware/requestLogger.js';
 
 interface AppOptions {
@@ -21,7 +29,12 @@ interface AppOptions {
   appAssociation: AppAssociation;
 }
 
-export function createApp({ database, logger, trustedProxies, appAssociation }: AppOptions): Express {
+export function createApp({
+  database,
+  logger,
+  trustedProxies,
+  appAssociation,
+}: AppOptions): Express {
   const authService = createAuthService(database);
 
   const app = express();
