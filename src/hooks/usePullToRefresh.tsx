@@ -7,18 +7,18 @@ import { useIsOnline } from './useIsOnline';
 
 interface PullToRefresh {
   refreshControl: ReactElement<RefreshControlProps>;
-  canRefresh: boolean;
-  startRefresh: () => void;
+  /** For a button that does what pulling does. */
+  buttonProps: { isBusy: boolean; isDisabled: boolean; onPress: () => void };
 }
 
 export function usePullToRefresh(refetch: () => Promise<unknown>): PullToRefresh {
   const palette = usePalette();
   const isOnline = useIsOnline();
   const [isRefreshing, setIsRefreshing] = useState(false);
-  const canRefresh = isOnline && !isRefreshing;
+  const isBusy = isRefreshing && isOnline;
 
   function startRefresh(): void {
-    if (!canRefresh) {
+    if (!isOnline || isRefreshing) {
       return;
     }
     setIsRefreshing(true);
@@ -27,7 +27,7 @@ export function usePullToRefresh(refetch: () => Promise<unknown>): PullToRefresh
 
   const refreshControl = (
     <RefreshControl
-      refreshing={isRefreshing && isOnline}
+      refreshing={isBusy}
       onRefresh={startRefresh}
       tintColor={palette.textMuted}
       colors={[fixedColors.brand]}
@@ -35,5 +35,5 @@ export function usePullToRefresh(refetch: () => Promise<unknown>): PullToRefresh
     />
   );
 
-  return { refreshControl, canRefresh, startRefresh };
+  return { refreshControl, buttonProps: { isBusy, isDisabled: !isOnline, onPress: startRefresh } };
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { AssetSelection } from '../../hooks/useAssetSelection';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { spacing } from '../../theme/metrics';
 import { Button } from '../ui/Button';
@@ -19,6 +20,7 @@ interface Props {
 
 export function SelectionFooter({ selection, isAllSelected, onSelectAll }: Props): ReactElement {
   const navigation = useRootNavigation();
+  const isLargeText = useIsLargeText();
   const assets = [...selection.selectedAssets.values()];
   const summary = `${assets.length} selected`;
 
@@ -41,6 +43,7 @@ export function SelectionFooter({ selection, isAllSelected, onSelectAll }: Props
           label="Label"
           isDisabled={assets.length === 0}
           onPress={() => navigation.navigate('LabelPreview', { assets })}
+          style={isLargeText && styles.wideButton}
         />
       </View>
     </ScreenFooter>
@@ -56,4 +59,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.xs,
   },
   summary: { flexGrow: 1 },
+  wideButton: { width: '100%', marginTop: spacing.sm },
 });

@@ -10,6 +10,7 @@ interface Props {
   icon: IconName;
   label: string;
   onPress: () => void;
+  isBusy?: boolean;
   isDisabled?: boolean;
 }
 

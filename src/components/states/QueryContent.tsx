@@ -33,7 +33,11 @@ export function QueryContent<Data>({ query, skeleton, children }: Props<Data>): 
       <OfflineDimmer>
         {hasFailed && (
           <View style={styles.notice}>
-            <ErrorNotice error={query.error} onRetry={retryQuery} />
+            <ErrorNotice
+              error={query.error}
+              detail="This may be out of date."
+              onRetry={retryQuery}
+            />
           </View>
         )}
         {children(query.data)}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { MIN_TOUCH_SIZE } from '../../theme/metrics';
 import type { IconName } from '../../types/icon';
@@ -11,6 +11,7 @@ interface Props {
   label: string;
   onPress: () => void;
   color?: string;
+  isBusy?: boolean;
   isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -20,6 +21,7 @@ export function IconButton({
   label,
   onPress,
   color,
+  isBusy,
   isDisabled,
   style,
 }: Props): ReactElement {
@@ -27,11 +29,16 @@ export function IconButton({
     <Touchable
       role="button"
       aria-label={label}
+      aria-busy={isBusy}
       disabled={isDisabled}
       onPress={() => onPress()}
       style={[styles.button, style]}
     >
-      <Icon name={icon} size={22} color={color} />
+      {isBusy ? (
+        <ActivityIndicator aria-hidden color={color} />
+      ) : (
+        <Icon name={icon} size={22} color={color} />
+      )}
     </Touchable>
   );
 }

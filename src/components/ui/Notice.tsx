@@ -25,11 +25,12 @@ const APPEARANCES: Record<NoticeKind, { icon: IconName; tone: Tone }> = {
 interface Props {
   kind: NoticeKind;
   message: string;
+  detail?: string;
   action?: { label: string; onPress: () => void };
 }
 
 /** An inline message beside content that stays on screen. */
-export function Notice({ kind, message, action }: Props): ReactElement {
+export function Notice({ kind, message, detail, action }: Props): ReactElement {
   const { icon, tone } = APPEARANCES[kind];
   const colors = usePalette().tones[tone];
   const isActionBelow = useIsLargeText() || message.length > MAX_INLINE_MESSAGE_LENGTH;
@@ -40,9 +41,16 @@ export function Notice({ kind, message, action }: Props): ReactElement {
     <View style={[styles.notice, { backgroundColor: colors.tint }]}>
       <View style={styles.row}>
         <Icon name={icon} color={colors.text} />
-        <ThemedText role="alert" variant="label" style={[styles.message, { color: colors.text }]}>
-          {message}
-        </ThemedText>
+        <View style={styles.texts}>
+          <ThemedText role="alert" variant="label" style={{ color: colors.text }}>
+            {message}
+          </ThemedText>
+          {detail !== undefined && (
+            <ThemedText variant="caption" style={{ color: colors.text }}>
+              {detail}
+            </ThemedText>
+          )}
+        </View>
         {!isActionBelow && button}
       </View>
       {isActionBelow && button && <View style={styles.actionRow}>{button}</View>}
@@ -53,6 +61,6 @@ export function Notice({ kind, message, action }: Props): ReactElement {
 const styles = StyleSheet.create({
   notice: { paddingHorizontal: spacing.md, borderRadius: radii.control },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  message: { flex: 1, paddingVertical: 14 },
+  texts: { flex: 1, gap: 2, paddingVertical: 14 },
   actionRow: { alignItems: 'flex-end', marginTop: -spacing.lg },
 });

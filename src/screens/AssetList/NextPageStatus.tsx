@@ -23,7 +23,13 @@ export function NextPageStatus({ query }: Props): ReactElement | null {
     );
   }
   if (query.isFetchNextPageError) {
-    return <ErrorNotice error={query.error} onRetry={() => void query.fetchNextPage()} />;
+    return (
+      <ErrorNotice
+        error={query.error}
+        detail="The rest did not load."
+        onRetry={() => void query.fetchNextPage()}
+      />
+    );
   }
   return null;
 }

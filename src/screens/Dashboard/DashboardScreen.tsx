@@ -17,8 +17,7 @@ import { WarrantyCard } from './WarrantyCard';
 
 export function DashboardScreen(): ReactElement {
   const query = useDashboardQuery();
-  const { refreshControl, canRefresh, startRefresh } = usePullToRefresh(query.refetch);
-  const refreshProps = { icon: 'refresh', isDisabled: !canRefresh, onPress: startRefresh } as const;
+  const { refreshControl, buttonProps } = usePullToRefresh(query.refetch);
 
   function renderContent({ stats, recentAssets }: DashboardData): ReactElement {
     if (stats.total === 0) {
@@ -29,7 +28,7 @@ export function DashboardScreen(): ReactElement {
           description="They appear here as soon as your administrator adds them."
           refreshControl={refreshControl}
         >
-          <Button variant="secondary" label="Check again" {...refreshProps} />
+          <Button variant="secondary" label="Check again" icon="refresh" {...buttonProps} />
         </StateMessage>
       );
     }
@@ -44,7 +43,7 @@ export function DashboardScreen(): ReactElement {
     );
   }
 
-  const refreshButton = <HeaderButton label="Refresh" {...refreshProps} />;
+  const refreshButton = <HeaderButton label="Refresh" icon="refresh" {...buttonProps} />;
   return (
     <Screen header={<OrganisationHeader title="Dashboard" action={refreshButton} />}>
       <QueryContent query={query} skeleton={<DashboardSkeleton />}>

@@ -18,7 +18,11 @@ interface Props {
 /** Shows its states inline, so that the theme and "Sign out" are available without a profile. */
 export function AccountSection({ query }: Props): ReactElement {
   const errorNotice = query.error !== null && !query.isFetching && (
-    <ErrorNotice error={query.error} onRetry={() => void query.refetch()} />
+    <ErrorNotice
+      error={query.error}
+      detail="Your profile did not load."
+      onRetry={() => void query.refetch()}
+    />
   );
 
   if (query.data !== undefined) {
