@@ -1,9 +1,12 @@
 import { useSyncExternalStore } from 'react';
 
+import type { CameraFailure } from '../../../src/services/device/Camera';
+
 /** The conditions that a phone's owner and surroundings control. */
 interface SimulatorState {
   isOffline: boolean;
   cameraPermission: PermissionState;
+  cameraFailure: CameraFailure | null;
   /** An image that the camera sees in place of the webcam's picture, until it has been scanned. */
   cameraImageUrl: string | null;
 }
@@ -25,6 +28,7 @@ function createSimulator(): Simulator {
   let state: SimulatorState = {
     isOffline: false,
     cameraPermission: 'prompt',
+    cameraFailure: null,
     cameraImageUrl: null,
   };
 

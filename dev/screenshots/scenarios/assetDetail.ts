@@ -1,4 +1,5 @@
-import { failRequests } from '../../automation/faults';
+import { failRequests, stallRequests } from '../../automation/faults';
+import { accounts } from '../../sampleData/accounts';
 import { featuredAssets } from '../../sampleData/featuredAssets';
 import { defineScenario, MAIN_SCREEN } from '../defineScenario';
 
@@ -33,6 +34,18 @@ for (const { name, status, expectedText } of RELOAD_FAILURES) {
     await app.waitForText(expectedText);
   });
 }
+
+// A row hands its asset to the screen, so only a restored route has nothing to show yet.
+defineScenario('detail-loading', async ({ app, page }) => {
+  await failRequests(page, '/', 401);
+  await app.getAssetRows(laptop.code).click();
+  await app.waitForText('You have been signed out.');
+  await app.enterCredentials(accounts.staff.email);
+  await page.unrouteAll();
+  await stallRequests(page, '/assets/');
+  await app.pressButton('Sign in');
+  await app.getHeading('Asset').waitFor();
+});
 
 defineScenario('detail-non-latin', ({ app }) => app.openAsset(vietnameseName.code));
 

@@ -1,4 +1,4 @@
-import { denyCameraPermission } from '../../automation/faults';
+import { denyCameraPermission, failCamera } from '../../automation/faults';
 import type { AppDriver } from '../../automation/AppDriver';
 import { defineScenario, MAIN_SCREEN } from '../defineScenario';
 
@@ -61,5 +61,12 @@ defineScenario('scan-denied', MAIN_SCREEN, async ({ app, page }) => {
   await denyCameraPermission(page);
   await app.waitForText('Camera access is off');
 });
+
+for (const failure of ['missing', 'failed'] as const) {
+  defineScenario(`scan-camera-${failure}`, async ({ app, page }) => {
+    await failCamera(page, failure);
+    await app.waitForText('Use manual search');
+  });
+}
 
 defineScenario('scan-offline', ({ context }) => context.setOffline(true));

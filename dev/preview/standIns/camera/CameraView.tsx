@@ -18,14 +18,17 @@ export function CameraView({
   isTorchOn,
   onDecode,
   onReady,
+  onFailure,
 }: CameraViewProps): ReactElement {
   const videoRef = useRef<HTMLVideoElement>(null);
   const imageRef = useRef<HTMLImageElement>(null);
   const webcamStatus = useWebcam(videoRef, isActive);
-  const { cameraImageUrl } = useSimulatorState();
+  const { cameraFailure, cameraImageUrl } = useSimulatorState();
 
-  const reportReady = useEffectEvent(() => onReady({ hasTorch: true }));
-  useEffect(() => reportReady(), []);
+  const reportStatus = useEffectEvent(() =>
+    cameraFailure ? onFailure(cameraFailure) : onReady({ hasTorch: true }),
+  );
+  useEffect(() => reportStatus(), [cameraFailure]);
 
   const scanFrame = useEffectEvent(async (source: HTMLImageElement | HTMLVideoElement | null) => {
     const value = source && (await decodeFrame(source));
